@@ -1,0 +1,22 @@
+// Binary search over an index range.
+
+/**
+ * Returns the first index below `length` that satisfies `predicate`, or
+ * `length`. `predicate` must stay true for all later indices.
+ */
+export function findFirstIndex(
+  length: number,
+  predicate: (index: number) => boolean
+): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (predicate(middle)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}

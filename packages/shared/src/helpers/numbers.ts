@@ -1,0 +1,5 @@
+// Arithmetic helpers.
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
