@@ -1,0 +1,9 @@
+// zod needs the export-namespace transform. The worklets plugin must be last.
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,3 @@
+// The result of every service method that adds a listener.
+
+export type Unsubscribe = () => void;
