@@ -1,0 +1,54 @@
+// What the GPX, FIT and TCX readers return, and the errors that they throw.
+
+import {
+  MAX_RIDE_POINT_COUNT,
+  type SkipReason,
+  type TrackSegment,
+} from '@quadrello/shared';
+
+export type TrackExclusion = Extract<
+  SkipReason,
+  'planned_route' | 'virtual' | 'motorized'
+>;
+
+export interface FileTrack {
+  /** Unfiltered points. A missing time or coordinate is NaN. */
+  segments: TrackSegment[];
+  /** Set when the file declares a kind of track that claims no tiles. */
+  exclusion: TrackExclusion | null;
+}
+
+export interface ActivityFile {
+  title: string;
+  tracks: FileTrack[];
+  /** True for FIT files of settings, sleep, step counts and the like. */
+  isDeviceData: boolean;
+}
+
+export type FileErrorCode = Extract<
+  SkipReason,
+  'too_large' | 'unsupported' | 'corrupt'
+>;
+
+/** A fault of the input, which no retry can change. */
+export class FileError extends Error {
+  constructor(
+    readonly code: FileErrorCode,
+    message: string,
+    options?: ErrorOptions
+  ) {
+    super(message, options);
+  }
+}
+
+export class PointLimitError extends FileError {
+  constructor() {
+    super('too_large', `file has more than ${MAX_RIDE_POINT_COUNT} points`);
+  }
+}
+
+export function checkPointCount(pointCount: number): void {
+  if (pointCount > MAX_RIDE_POINT_COUNT) {
+    throw new PointLimitError();
+  }
+}
