@@ -1,0 +1,10 @@
+// Configuration of drizzle-kit, which generates migrations from the schema.
+
+import { defineConfig } from 'drizzle-kit';
+
+export default defineConfig({
+  dialect: 'postgresql',
+  schema: './src/db/schema/*.ts',
+  out: './drizzle',
+  casing: 'snake_case',
+});

@@ -1,0 +1,98 @@
+// Runs the real server for one test file, on a temporary database and upload
+// directory, with a settable clock and with mails and logs kept in memory.
+
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { afterAll, afterEach, beforeAll } from 'vitest';
+import { createTemporaryDatabase } from '../../../../../dev/database';
+import { parseConfig, type Environment } from '../../config/config';
+import type { AppContext } from '../../context';
+import { createLogger } from '../../logger';
+import type { Mail } from '../../services/mail/mailer';
+import { startServer, type ContextOverrides } from '../../startServer';
+
+interface TestServerOptions {
+  getEnvironment?: () => Environment | Promise<Environment>;
+  getOverrides?: () => ContextOverrides | Promise<ContextOverrides>;
+}
+
+export interface TestServer {
+  url: string;
+  context: AppContext;
+  /** A client without a session. Paths omit `/api`. */
+  api: supertest.Agent;
+  /** Follows the system clock, and returns to it after each test. */
+  clock: ReturnType<typeof createTestClock>;
+  sentMails: Mail[];
+  logLines: string[];
+}
+
+export const TEST_PUBLIC_URL = 'https://quadrello.test';
+
+function createTestClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    advance(durationMs: number) {
+      offsetMs += durationMs;
+    },
+    set(time: Date | string) {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+    reset() {
+      offsetMs = 0;
+    },
+  };
+}
+
+/** Call it at the top level of a test file; the result is filled in beforeAll. */
+export function setUpTestServer(options: TestServerOptions = {}) {
+  const server = {
+    clock: createTestClock(),
+    sentMails: [] as Mail[],
+    logLines: [] as string[],
+  } as TestServer;
+  const cleanups: (() => Promise<void>)[] = [];
+
+  beforeAll(async () => {
+    const database = await createTemporaryDatabase();
+    cleanups.push(database.drop);
+    const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'quadrello-'));
+    cleanups.push(() => rm(uploadDirectory, { recursive: true, force: true }));
+
+    const config = parseConfig({
+      DATABASE_URL: database.url,
+      SMTP_URL: 'smtp://mail.quadrello.test',
+      MAIL_FROM: 'Quadrello <hello@quadrello.test>',
+      PUBLIC_URL: TEST_PUBLIC_URL,
+      UPLOAD_DIRECTORY: uploadDirectory,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      ...(await options.getEnvironment?.()),
+    });
+    const { port, context, stop } = await startServer(config, {
+      clock: server.clock,
+      mailer: { sendMail: async mail => server.sentMails.push(mail) },
+      logger: createLogger('info', {
+        write: line => server.logLines.push(line),
+      }),
+      ...(await options.getOverrides?.()),
+    });
+    cleanups.push(stop);
+    server.context = context;
+    server.url = `http://127.0.0.1:${port}`;
+    server.api = supertest.agent(`${server.url}/api`);
+  });
+
+  afterEach(() => server.clock.reset());
+
+  afterAll(async () => {
+    for (const runCleanup of cleanups.toReversed()) {
+      await runCleanup();
+    }
+  });
+
+  return server;
+}

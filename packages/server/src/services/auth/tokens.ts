@@ -1,0 +1,13 @@
+// Random bearer tokens, and the hash under which they are stored.
+
+import { createHash, randomBytes } from 'node:crypto';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
+
+export function hashText(text: string): string {
+  return createHash('sha256').update(text).digest('base64url');
+}

@@ -1,0 +1,9 @@
+// Units of time in milliseconds.
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+export function addMilliseconds(time: Date, offsetMs: number): Date {
+  return new Date(time.getTime() + offsetMs);
+}
