@@ -36,3 +36,7 @@ export const userSchema = accountSettingsSchema.extend({
   createdAt: dateTimeSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** Authorizes one download of the ride export, which cannot send a header. */
+export const exportTicketSchema = z.object({ ticket: z.string() });
+export type ExportTicket = z.infer<typeof exportTicketSchema>;

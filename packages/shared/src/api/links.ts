@@ -3,12 +3,15 @@
 export const APP_ID = 'app.quadrello';
 
 export const WEBSITE_PATHS = {
+  home: '/',
+  signInForm: '/login',
   /** Followed by `#token=`. The installed app intercepts it. */
   appSignIn: '/sign-in',
   /** Followed by `#token=`. */
   webSignIn: '/web-sign-in',
   archiveImport: '/import',
   account: '/account',
+  accountDeleted: '/account-deleted',
   privacy: '/privacy',
 } as const;
 

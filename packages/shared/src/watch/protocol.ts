@@ -35,11 +35,11 @@ export const liveRideSchema = z.object({
 });
 export type LiveRide = z.infer<typeof liveRideSchema>;
 
-const envelopeSchema = z.object({ requestId: z.string().max(64) });
+export const watchEnvelopeSchema = z.object({ requestId: z.string().max(64) });
 
 export const watchRequestSchema = z.discriminatedUnion('type', [
-  envelopeSchema.extend({ type: z.literal('session') }),
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({ type: z.literal('session') }),
+  watchEnvelopeSchema.extend({
     type: z.literal('sync'),
     userId: idSchema,
     ride: liveRideSchema.nullish(),
@@ -51,7 +51,7 @@ export const watchRequestSchema = z.discriminatedUnion('type', [
       .max(MAX_WATCH_MESSAGE_SAMPLE_COUNT),
   }),
   /** A saved ride for the health store. A transfer always starts at chunk 0. */
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({
     type: z.literal('workoutChunk'),
     userId: idSchema,
     jointId: idSchema,
@@ -65,12 +65,12 @@ export const watchRequestSchema = z.discriminatedUnion('type', [
 export type WatchRequest = z.infer<typeof watchRequestSchema>;
 
 export const watchReplySchema = z.discriminatedUnion('type', [
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({
     type: z.literal('session'),
     sessionToken: z.string(),
     userId: idSchema,
   }),
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({
     type: z.literal('sync'),
     settings: z.object({
       locale: z.enum(LOCALES),
@@ -82,12 +82,12 @@ export const watchReplySchema = z.discriminatedUnion('type', [
     /** The route that is open or followed on the phone. */
     routeId: idSchema.nullable(),
   }),
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({
     type: z.literal('workoutChunk'),
     /** True when the phone needs no further chunk of this ride. */
     isComplete: z.boolean(),
   }),
-  envelopeSchema.extend({
+  watchEnvelopeSchema.extend({
     type: z.literal('error'),
     code: z.enum(['signed_out', 'different_user', 'invalid_request', 'failed']),
   }),
