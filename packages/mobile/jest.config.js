@@ -3,7 +3,6 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
-  '@formatjs',
   '@gorhom',
   '@reduxjs',
   '@shopify/flash-list',
