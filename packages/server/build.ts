@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: ['src/server.ts'],
+  entryPoints: ['src/server.ts', 'src/parserWorker.ts'],
   outdir: 'dist',
   entryNames: '[name]',
   bundle: true,

@@ -32,6 +32,34 @@ CREATE TABLE "feedback" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"file_name" text,
+	"platform" text,
+	"is_automatic" boolean DEFAULT false NOT NULL,
+	"rides_added" integer DEFAULT 0 NOT NULL,
+	"routes_added" integer DEFAULT 0 NOT NULL,
+	"tiles_added" integer DEFAULT 0 NOT NULL,
+	"processed_count" integer DEFAULT 0 NOT NULL,
+	"total_count" integer,
+	"skipped_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"error" text,
+	"resumes_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "skipped_files" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "skipped_files_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"import_job_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "recordings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -85,6 +113,21 @@ CREATE TABLE "tracks" (
 	"encoded_track" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"external_id" text,
+	"name" text NOT NULL,
+	"length_m" double precision NOT NULL,
+	"coordinates" json NOT NULL,
+	"turns" json NOT NULL,
+	"tile_ids" integer[] NOT NULL,
+	"polyline" text NOT NULL,
+	"geometry_hash" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ride_tiles" (
 	"user_id" uuid NOT NULL,
 	"ride_id" uuid NOT NULL,
@@ -127,15 +170,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "worker_pools" (
+	"id" text PRIMARY KEY NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "export_tickets" ADD CONSTRAINT "export_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skipped_files" ADD CONSTRAINT "skipped_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skipped_files" ADD CONSTRAINT "skipped_files_import_job_id_import_jobs_id_fk" FOREIGN KEY ("import_job_id") REFERENCES "public"."import_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recordings" ADD CONSTRAINT "recordings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recordings" ADD CONSTRAINT "recordings_user_id_ride_id_rides_user_id_id_fk" FOREIGN KEY ("user_id","ride_id") REFERENCES "public"."rides"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rides" ADD CONSTRAINT "rides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_recording_id_recordings_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."recordings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_tiles" ADD CONSTRAINT "ride_tiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ride_tiles" ADD CONSTRAINT "ride_tiles_user_id_ride_id_rides_user_id_id_fk" FOREIGN KEY ("user_id","ride_id") REFERENCES "public"."rides"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +196,9 @@ ALTER TABLE "tiles" ADD CONSTRAINT "tiles_user_id_first_ride_id_rides_user_id_id
 CREATE INDEX "export_tickets_user_id_index" ON "export_tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "import_jobs_user_id_created_at_index" ON "import_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "skipped_files_user_id_index" ON "skipped_files" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "skipped_files_import_job_id_index" ON "skipped_files" USING btree ("import_job_id");--> statement-breakpoint
 CREATE INDEX "recordings_user_id_ride_id_index" ON "recordings" USING btree ("user_id","ride_id");--> statement-breakpoint
 CREATE INDEX "recordings_user_id_started_at_ms_index" ON "recordings" USING btree ("user_id","started_at_ms");--> statement-breakpoint
 CREATE INDEX "recordings_user_id_ended_at_ms_index" ON "recordings" USING btree ("user_id","ended_at_ms");--> statement-breakpoint
@@ -151,6 +206,7 @@ CREATE INDEX "recordings_user_id_external_id_index" ON "recordings" USING btree 
 CREATE INDEX "rides_user_id_started_at_id_index" ON "rides" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "rides_user_id_source_started_at_id_index" ON "rides" USING btree ("user_id","source","started_at","id");--> statement-breakpoint
 CREATE INDEX "tracks_user_id_index" ON "tracks" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "routes_user_id_source_external_id_index" ON "routes" USING btree ("user_id","source","external_id");--> statement-breakpoint
 CREATE INDEX "ride_tiles_user_id_ride_id_index" ON "ride_tiles" USING btree ("user_id","ride_id");--> statement-breakpoint
 CREATE INDEX "tiles_user_id_first_ride_id_index" ON "tiles" USING btree ("user_id","first_ride_id");--> statement-breakpoint
 CREATE INDEX "tiles_user_id_claimed_at_index" ON "tiles" USING btree ("user_id","claimed_at");

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config/config';
 import type { Database } from './db/client';
 import type { Mailer } from './services/mail/mailer';
+import type { ParserPool } from './services/parsing/parserPool';
 
 export interface Clock {
   now(): Date;
@@ -15,6 +16,7 @@ export interface AppContext {
   mailer: Mailer;
   logger: Logger;
   clock: Clock;
+  parserPool: ParserPool;
   /** The address of the keys that sign Google ID tokens. */
   googleJwksUrl: string;
   /** Holds the built website. */

@@ -9,3 +9,6 @@ function resolvePath(relativePath: string): string {
 
 export const MIGRATIONS_DIRECTORY = resolvePath('../drizzle');
 export const WEBSITE_DIRECTORY = resolvePath('../../web/dist');
+
+/** Exists only in dist/. A server that runs from source is given another URL. */
+export const PARSER_WORKER_URL = new URL('parserWorker.js', import.meta.url);

@@ -7,16 +7,18 @@ import type { AppContext } from './context';
 import { createDatabase } from './db/client';
 import { applyMigrations } from './db/migrate';
 import { startHttpServer } from './httpServer';
+import { startJobRunner } from './jobs/jobRunner';
 import { createLogger } from './logger';
-import { WEBSITE_DIRECTORY } from './paths';
+import { PARSER_WORKER_URL, WEBSITE_DIRECTORY } from './paths';
 import { createSmtpMailer } from './services/mail/mailer';
+import { createParserPool } from './services/parsing/parserPool';
 
 export type ContextOverrides = Partial<
   Pick<
     AppContext,
     'mailer' | 'logger' | 'clock' | 'googleJwksUrl' | 'websiteDirectory'
   >
->;
+> & { parserWorkerUrl?: URL };
 
 export interface RunningServer {
   port: number;
@@ -29,7 +31,7 @@ const GOOGLE_JWKS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
 export async function startServer(
   config: Config,
-  overrides: ContextOverrides = {}
+  { parserWorkerUrl = PARSER_WORKER_URL, ...overrides }: ContextOverrides = {}
 ): Promise<RunningServer> {
   const logger = overrides.logger ?? createLogger(config.logLevel);
   const database = createDatabase(config.databaseUrl, logger);
@@ -39,6 +41,7 @@ export async function startServer(
     logger,
     mailer: createSmtpMailer(config),
     clock: { now: () => new Date() },
+    parserPool: createParserPool(parserWorkerUrl, logger),
     googleJwksUrl: GOOGLE_JWKS_URL,
     websiteDirectory: WEBSITE_DIRECTORY,
     ...overrides,
@@ -47,10 +50,12 @@ export async function startServer(
   await mkdir(config.uploadDirectory, { recursive: true });
   await applyMigrations(database);
   const httpServer = await startHttpServer(createApp(context), config);
+  const jobRunner = await startJobRunner(context);
   logger.info({ port: httpServer.port }, 'server started');
 
   async function stop(): Promise<void> {
-    await httpServer.stop();
+    await Promise.all([httpServer.stop(), jobRunner.stop()]);
+    await context.parserPool.close();
     await database.$client.end();
     logger.info('server stopped');
   }

@@ -2,6 +2,7 @@
 
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import type { Database } from './client';
 
@@ -12,6 +13,7 @@ export async function applyMigrations(database: Database): Promise<void> {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({ pgPool: database.$client });
   } finally {
     // Destroying the connection releases the advisory lock.
     client.release(true);

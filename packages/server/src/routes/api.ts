@@ -6,6 +6,8 @@ import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import { requireSession } from '../middleware/authenticate';
 import { createHealthRouter } from './health';
+import { createImportsRouter } from './imports';
+import { createRoutesRouter } from './routes';
 
 export function createApiRouter(context: AppContext): Router {
   const parseJsonBody = express.json({ limit: BYTES_PER_MB });
@@ -20,6 +22,8 @@ export function createApiRouter(context: AppContext): Router {
 
   router.use(requireSession(context));
   router.use(parseJsonBody);
+  router.use('/imports', createImportsRouter(context));
+  router.use('/routes', createRoutesRouter(context));
 
   router.use(() => {
     throw new ApiError(404, 'not_found', 'no route matches method and path');

@@ -30,6 +30,10 @@ export interface TestServer {
 }
 
 export const TEST_PUBLIC_URL = 'https://quadrello.test';
+export const SOURCE_PARSER_WORKER_URL = new URL(
+  '../../../../../dev/parserWorker.js',
+  import.meta.url
+);
 
 function createTestClock() {
   let offsetMs = 0;
@@ -74,6 +78,7 @@ export function setUpTestServer(options: TestServerOptions = {}) {
     });
     const { port, context, stop } = await startServer(config, {
       clock: server.clock,
+      parserWorkerUrl: SOURCE_PARSER_WORKER_URL,
       mailer: { sendMail: async mail => server.sentMails.push(mail) },
       logger: createLogger('info', {
         write: line => server.logLines.push(line),

@@ -5,6 +5,7 @@ import {
   type SkipReason,
   type TrackSegment,
 } from '@quadrello/shared';
+import type { ActivityFormat } from './fileNames';
 
 export type TrackExclusion = Extract<
   SkipReason,
@@ -19,6 +20,7 @@ export interface FileTrack {
 }
 
 export interface ActivityFile {
+  format: ActivityFormat;
   title: string;
   tracks: FileTrack[];
   /** True for FIT files of settings, sleep, step counts and the like. */

@@ -7,7 +7,7 @@ import {
   type TrackPoint,
   type TrackSegment,
 } from '@quadrello/shared';
-import type { ActivityFile, FileTrack } from './activityFile';
+import type { FileTrack } from './activityFile';
 
 export type Classification =
   { segments: TrackSegment[] } | { reason: SkipReason };
@@ -38,8 +38,8 @@ function hasRecordedTimes(tracks: FileTrack[]): boolean {
   );
 }
 
-export function classifyActivity(file: ActivityFile): Classification {
-  const tracks = file.tracks.filter(hasPosition);
+export function classifyActivity(fileTracks: FileTrack[]): Classification {
+  const tracks = fileTracks.filter(hasPosition);
   if (tracks.length === 0) {
     return { reason: 'no_position' };
   }

@@ -57,13 +57,16 @@ function getPoints({ records = [] }: ParsedFit): TrackPoint[] {
   }));
 }
 
+/** Some devices omit a stop event, so a start implies a stop just before it. */
 function getTimerStopTimesMs({ events = [] }: ParsedFit): number[] {
   return events
-    .filter(
-      ({ event, event_type: type }) =>
-        event === 'timer' && String(type).startsWith('stop')
-    )
-    .map(({ timestamp }) => Number(timestamp))
+    .filter(({ event }) => event === 'timer')
+    .flatMap(({ event_type: eventType, timestamp }) => {
+      if (eventType === 'start') {
+        return [Number(timestamp) - 1];
+      }
+      return String(eventType).startsWith('stop') ? [Number(timestamp)] : [];
+    })
     .filter(Number.isFinite)
     .sort((first, second) => first - second);
 }
@@ -108,7 +111,8 @@ export async function readFitFile(
   }
   const tracks = fits.filter(isActivityOrCourse).map(getTrack);
   return {
-    title: String(fits[0].messages?.course?.at(0)?.name ?? ''),
+    format: 'fit',
+    title: '',
     tracks,
     isDeviceData: tracks.length === 0,
   };

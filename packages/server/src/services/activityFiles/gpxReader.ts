@@ -44,7 +44,12 @@ function setPointField(
 }
 
 export class GpxReader implements ElementReader {
-  readonly file: ActivityFile = { title: '', tracks: [], isDeviceData: false };
+  readonly file: ActivityFile = {
+    format: 'gpx',
+    title: '',
+    tracks: [],
+    isDeviceData: false,
+  };
   private creator = '';
   private hasTrackTitle = false;
   private openPoint: TrackPoint | null = null;

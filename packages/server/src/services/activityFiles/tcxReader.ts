@@ -24,7 +24,12 @@ function setPointField(
 }
 
 export class TcxReader implements ElementReader {
-  readonly file: ActivityFile = { title: '', tracks: [], isDeviceData: false };
+  readonly file: ActivityFile = {
+    format: 'tcx',
+    title: '',
+    tracks: [],
+    isDeviceData: false,
+  };
   private openPoint: TrackPoint | null = null;
   private pointCount = 0;
 
@@ -48,8 +53,6 @@ export class TcxReader implements ElementReader {
       this.openPoint = null;
     } else if (this.openPoint) {
       setPointField(this.openPoint, name, parentName, text);
-    } else if (name === 'Name' && parentName === 'Course') {
-      this.file.title ||= text;
     } else if (name === 'Name' && parentName === 'Creator') {
       this.setCreator(text);
     }

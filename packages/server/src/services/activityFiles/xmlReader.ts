@@ -30,7 +30,7 @@ function getLocalName(qualifiedName: string): string {
 }
 
 export function readXmlFile(
-  content: Uint8Array,
+  content: Buffer,
   createReader: ReaderFactory
 ): ActivityFile {
   const openNames: string[] = [];

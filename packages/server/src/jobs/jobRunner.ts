@@ -1,0 +1,80 @@
+// Runs the background jobs of one server process, and keeps its heartbeat.
+
+import { setTimeout } from 'node:timers/promises';
+import type { AppContext } from '../context';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeat,
+  unlockAbandonedJobs,
+} from './crashRecovery';
+import { createRunnerOptions, QueueRunner } from './queueRunner';
+import { createArchiveTaskList, createTaskList, CRONTAB } from './taskLists';
+
+export interface JobRunner {
+  /** Waits for running jobs. An import stops after its current batch. */
+  stop(): Promise<void>;
+}
+
+const TASK_CONCURRENCY = 4;
+export const ARCHIVE_CONCURRENCY = 2;
+// One listens for new jobs. The tasks themselves use AppContext.database.
+const CONNECTIONS_PER_RUNNER = 2;
+
+function createQueueRunners(context: AppContext): QueueRunner[] {
+  const options = {
+    ...createRunnerOptions(context),
+    maxPoolSize: CONNECTIONS_PER_RUNNER,
+  };
+  return [
+    new QueueRunner({
+      ...options,
+      taskList: createTaskList(context),
+      concurrency: TASK_CONCURRENCY,
+      crontab: CRONTAB,
+    }),
+    new QueueRunner({
+      ...options,
+      taskList: createArchiveTaskList(context),
+      concurrency: ARCHIVE_CONCURRENCY,
+      parsedCronItems: [],
+    }),
+  ];
+}
+
+export async function startJobRunner(context: AppContext): Promise<JobRunner> {
+  const { database, logger } = context;
+  const runners = createQueueRunners(context);
+  const stopController = new AbortController();
+  const { signal } = stopController;
+
+  async function maintainRunners(): Promise<void> {
+    for (const runner of runners) {
+      await recordHeartbeat(database, await runner.ensureRunning());
+    }
+    await unlockAbandonedJobs(database);
+  }
+
+  async function maintainRunnersUntilStopped(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal });
+        await maintainRunners();
+      } catch (error) {
+        if (!signal.aborted) {
+          logger.error({ err: error }, 'job runner heartbeat failed');
+        }
+      }
+    }
+  }
+
+  await maintainRunners();
+  const maintenance = maintainRunnersUntilStopped();
+
+  return {
+    async stop() {
+      stopController.abort();
+      await maintenance;
+      await Promise.all(runners.map(runner => runner.stop()));
+    },
+  };
+}

@@ -1,0 +1,89 @@
+// /imports: uploads of activity files and archives, and the state of their jobs.
+
+import { MAX_ARCHIVE_BYTES, MAX_UPLOAD_FILE_BYTES } from '@quadrello/shared';
+import { Router, type Request, type Response } from 'express';
+import type { AppContext } from '../context';
+import { ApiError } from '../errors';
+import { getSessionUser } from '../middleware/authenticate';
+import { getActivityFormat } from '../services/activityFiles/fileNames';
+import {
+  getImportJobDetail,
+  listImportJobs,
+} from '../services/imports/importQueries';
+import {
+  queueImport,
+  type ReceivedUpload,
+} from '../services/imports/queueImport';
+import { receiveFileToDisk } from './fileUpload';
+import { parseIdParameter } from './parameters';
+
+async function receiveActivityFile(
+  request: Request,
+  response: Response,
+  uploadPath: string
+): Promise<ReceivedUpload> {
+  const fileName = await receiveFileToDisk(
+    request,
+    response,
+    uploadPath,
+    MAX_UPLOAD_FILE_BYTES
+  );
+  const kind = getActivityFormat(fileName);
+  if (!kind) {
+    throw new ApiError(
+      422,
+      'unsupported',
+      'file name must end in .gpx, .fit or .tcx, optionally with .gz'
+    );
+  }
+  return { fileName, kind };
+}
+
+async function receiveArchive(
+  request: Request,
+  response: Response,
+  uploadPath: string
+): Promise<ReceivedUpload> {
+  const fileName = await receiveFileToDisk(
+    request,
+    response,
+    uploadPath,
+    MAX_ARCHIVE_BYTES
+  );
+  return { fileName, kind: 'zip' };
+}
+
+export function createImportsRouter(context: AppContext): Router {
+  const router = Router();
+
+  router.post('/', async (request, response) => {
+    const job = await queueImport(
+      context,
+      getSessionUser(response).id,
+      uploadPath => receiveActivityFile(request, response, uploadPath)
+    );
+    response.status(202).json(job);
+  });
+
+  router.post('/archive', async (request, response) => {
+    const job = await queueImport(
+      context,
+      getSessionUser(response).id,
+      uploadPath => receiveArchive(request, response, uploadPath)
+    );
+    response.status(202).json(job);
+  });
+
+  router.get('/', async (_request, response) => {
+    const userId = getSessionUser(response).id;
+    response.json({ jobs: await listImportJobs(context.database, userId) });
+  });
+
+  router.get('/:id', async (request, response) => {
+    const userId = getSessionUser(response).id;
+    const jobId = parseIdParameter(request.params.id);
+    response.json(await getImportJobDetail(context.database, userId, jobId));
+  });
+
+  return router;
+}

@@ -1,0 +1,123 @@
+// Runs the file parsers on worker threads. Ordinary files use every core; large
+// ones share a single thread, which bounds the memory of the process.
+
+import { availableParallelism } from 'node:os';
+import {
+  BYTES_PER_MB,
+  MAX_DECOMPRESSED_FIT_BYTES,
+  MAX_DECOMPRESSED_XML_BYTES,
+} from '@quadrello/shared';
+import type { Logger } from 'pino';
+import { Piscina } from 'piscina';
+import type * as parserWorker from '../../parserWorker';
+import type { SizeLimits } from './fileContent';
+import type { ActivityResult, ActivityTask } from './parseActivity';
+import type { RouteResult } from './parseRoute';
+
+export interface ParserPool {
+  parseActivity(task: ActivityTask): Promise<ActivityResult>;
+  parseRoute(bytes: Uint8Array): Promise<RouteResult>;
+  close(): Promise<void>;
+}
+
+interface ThreadPoolOptions {
+  threadCount: number;
+  heapLimitMb: number;
+  idleTimeoutMs: number;
+  limits: SizeLimits;
+}
+
+// A decoded FIT file takes about 17 times its size in memory.
+const ORDINARY_FILE_OPTIONS: ThreadPoolOptions = {
+  threadCount: availableParallelism(),
+  heapLimitMb: 128,
+  idleTimeoutMs: 60_000,
+  limits: { fitBytes: 2 * BYTES_PER_MB, xmlBytes: 12 * BYTES_PER_MB },
+};
+
+const LARGE_FILE_OPTIONS: ThreadPoolOptions = {
+  threadCount: 1,
+  heapLimitMb: 448,
+  idleTimeoutMs: 1000,
+  limits: {
+    fitBytes: MAX_DECOMPRESSED_FIT_BYTES,
+    xmlBytes: MAX_DECOMPRESSED_XML_BYTES,
+  },
+};
+
+function isOutOfMemory(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+  );
+}
+
+/** A file that exhausts the thread's heap is reported as `too_large`. */
+function createThreadPool(
+  workerUrl: URL,
+  logger: Logger,
+  { threadCount, heapLimitMb, idleTimeoutMs, limits }: ThreadPoolOptions
+): ParserPool {
+  const threads = new Piscina({
+    filename: workerUrl.href,
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: idleTimeoutMs,
+    resourceLimits: { maxOldGenerationSizeMb: heapLimitMb },
+  });
+  threads.on('error', error =>
+    logger.error({ err: error }, 'parser thread failed')
+  );
+
+  async function runTask<Result>(
+    name: keyof typeof parserWorker,
+    task: object,
+    outOfMemoryResult: Result
+  ): Promise<Result> {
+    try {
+      return await threads.run({ ...task, limits }, { name });
+    } catch (error) {
+      if (isOutOfMemory(error)) {
+        return outOfMemoryResult;
+      }
+      throw error;
+    }
+  }
+
+  return {
+    parseActivity: task =>
+      runTask<ActivityResult>('parseActivity', task, {
+        reason: 'too_large',
+        contentByteCount: limits.xmlBytes,
+      }),
+    parseRoute: bytes =>
+      runTask<RouteResult>('parseRoute', { bytes }, { error: 'too_large' }),
+    close: () => threads.destroy(),
+  };
+}
+
+/** `workerUrl` is that of a JavaScript module with the exports of parserWorker.ts. */
+export function createParserPool(workerUrl: URL, logger: Logger): ParserPool {
+  const ordinaryFilePool = createThreadPool(
+    workerUrl,
+    logger,
+    ORDINARY_FILE_OPTIONS
+  );
+  const largeFilePool = createThreadPool(workerUrl, logger, LARGE_FILE_OPTIONS);
+  return {
+    async parseActivity(task) {
+      const result = await ordinaryFilePool.parseActivity(task);
+      const isLarge = 'reason' in result && result.reason === 'too_large';
+      return isLarge ? largeFilePool.parseActivity(task) : result;
+    },
+    async parseRoute(bytes) {
+      const result = await ordinaryFilePool.parseRoute(bytes);
+      const isLarge = 'error' in result && result.error === 'too_large';
+      return isLarge ? largeFilePool.parseRoute(bytes) : result;
+    },
+    async close() {
+      await Promise.all([ordinaryFilePool.close(), largeFilePool.close()]);
+    },
+  };
+}
