@@ -2,6 +2,8 @@
 
 import type { TaskList } from 'graphile-worker';
 import type { AppContext } from '../context';
+import { deleteExpiredCredentials } from '../services/auth/expiredCredentials';
+import { MAIL_FEEDBACK_TASK, mailFeedback } from '../services/feedback';
 import {
   IMPORT_ARCHIVE_TASK,
   IMPORT_FILE_TASK,
@@ -9,13 +11,18 @@ import {
 import { removeAbandonedUploads } from '../services/imports/uploads';
 import { createImportTask } from './importTask';
 
-export const CRONTAB = '17 * * * * removeAbandonedUploads ?max=3';
+export const CRONTAB = `
+17 * * * * removeAbandonedUploads ?max=3
+37 * * * * deleteExpiredCredentials ?max=3
+`;
 
 /** Tasks that take seconds. */
 export function createTaskList(context: AppContext): TaskList {
   return {
     [IMPORT_FILE_TASK]: createImportTask(context),
     removeAbandonedUploads: () => removeAbandonedUploads(context),
+    deleteExpiredCredentials: () => deleteExpiredCredentials(context),
+    [MAIL_FEEDBACK_TASK]: payload => mailFeedback(context, payload),
   };
 }
 

@@ -1,16 +1,22 @@
 // Mounts the routers of /api: first the public ones, then those for a session.
 
-import { BYTES_PER_MB } from '@quadrello/shared';
 import express, { Router } from 'express';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import { requireSession } from '../middleware/authenticate';
+import { createAccountExportRouter, createAccountRouter } from './account';
+import { createAuthRouter } from './auth';
+import { createFeedbackRouter } from './feedback';
 import { createHealthRouter } from './health';
 import { createImportsRouter } from './imports';
+import { createProgressRouter } from './progress';
+import { createRidesRouter } from './rides';
 import { createRoutesRouter } from './routes';
+import { createScoreRouter } from './score';
+import { createTilesRouter } from './tiles';
+import { createWatchRouter } from './watch';
 
 export function createApiRouter(context: AppContext): Router {
-  const parseJsonBody = express.json({ limit: BYTES_PER_MB });
   const router = Router();
 
   router.use((_request, response, next) => {
@@ -19,9 +25,20 @@ export function createApiRouter(context: AppContext): Router {
   });
 
   router.use('/health', createHealthRouter(context));
+  router.use('/auth', createAuthRouter(context));
+  router.use('/account', createAccountExportRouter(context));
 
   router.use(requireSession(context));
-  router.use(parseJsonBody);
+  // These two read their bodies themselves, with higher size limits.
+  router.use('/rides', createRidesRouter(context));
+  router.use('/feedback', createFeedbackRouter(context));
+
+  router.use(express.json());
+  router.use('/account', createAccountRouter(context));
+  router.use('/score', createScoreRouter(context));
+  router.use('/tiles', createTilesRouter(context));
+  router.use('/progress', createProgressRouter(context));
+  router.use('/watch', createWatchRouter(context));
   router.use('/imports', createImportsRouter(context));
   router.use('/routes', createRoutesRouter(context));
 

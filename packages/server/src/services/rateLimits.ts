@@ -30,19 +30,18 @@ const RATE_LIMITS = {
     windowMinutes: 60,
   },
 };
+type RateLimitName = keyof typeof RATE_LIMITS;
 
 function getCounterKey(limitName: string, subject: string): string {
   return `${limitName}:${hashText(subject)}`;
 }
 
-/** Counts one request by `subject`, and throws once the limit is exceeded. */
-export async function consumeRateLimit(
+function createLimiter(
   database: Database,
-  limitName: keyof typeof RATE_LIMITS,
-  subject: string
-): Promise<void> {
-  const { description, maxCount, windowMinutes } = RATE_LIMITS[limitName];
-  const limiter = new RateLimiterPostgres({
+  limitName: RateLimitName
+): RateLimiterPostgres {
+  const { maxCount, windowMinutes } = RATE_LIMITS[limitName];
+  return new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
@@ -52,17 +51,43 @@ export async function consumeRateLimit(
     points: maxCount,
     duration: windowMinutes * 60,
   });
-  try {
-    await limiter.consume(getCounterKey(limitName, subject));
-  } catch (rejection) {
-    if (rejection instanceof RateLimiterRes) {
-      throw new RateLimitError(
-        `the limit is ${maxCount} ${description} in ${windowMinutes} minutes`,
-        Math.ceil(rejection.msBeforeNext / 1000)
-      );
-    }
-    throw new DriverError(rejection);
+}
+
+function convertRejection(rejection: unknown, limitName: RateLimitName): Error {
+  if (!(rejection instanceof RateLimiterRes)) {
+    return new DriverError(rejection);
   }
+  const { description, maxCount, windowMinutes } = RATE_LIMITS[limitName];
+  return new RateLimitError(
+    `the limit is ${maxCount} ${description} in ${windowMinutes} minutes`,
+    Math.ceil(rejection.msBeforeNext / 1000)
+  );
+}
+
+/** Counts one request by `subject`, and throws once the limit is exceeded. */
+export async function consumeRateLimit(
+  database: Database,
+  limitName: RateLimitName,
+  subject: string
+): Promise<void> {
+  try {
+    await createLimiter(database, limitName).consume(
+      getCounterKey(limitName, subject)
+    );
+  } catch (rejection) {
+    throw convertRejection(rejection, limitName);
+  }
+}
+
+/** Reverts one call of consumeRateLimit. */
+export async function refundRateLimit(
+  database: Database,
+  limitName: RateLimitName,
+  subject: string
+): Promise<void> {
+  await createLimiter(database, limitName).reward(
+    getCounterKey(limitName, subject)
+  );
 }
 
 export async function deleteRateLimitCounters(

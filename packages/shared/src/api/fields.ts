@@ -7,7 +7,8 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const dateTimeSchema = z.iso
   .datetime({ offset: true })
-  .refine(text => text >= '1970', 'must not be before the year 1970');
+  .refine(text => text >= '1970', 'must not be before the year 1970')
+  .refine(text => text < '9999', 'must be before the year 9999');
 
 export const tileAxisSchema = z
   .int()

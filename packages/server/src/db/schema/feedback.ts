@@ -17,4 +17,3 @@ export const feedback = pgTable(
   },
   table => [index().on(table.userId)]
 );
-export type FeedbackRow = typeof feedback.$inferSelect;

@@ -5,7 +5,6 @@ import { randomUUID } from 'node:crypto';
 import {
   encodeThumbnailPolyline,
   filterTrack,
-  MAX_TITLE_LENGTH,
   stripHeartRate,
   summarizeTrack,
   type Platform,
@@ -13,6 +12,7 @@ import {
   type TrackSegment,
   type TrackSummary,
 } from '@quadrello/shared';
+import { cleanTitle } from '../activityFiles/titles';
 import { encodeTrack } from './trackCodec';
 
 export interface RecordingInput {
@@ -36,16 +36,6 @@ export interface Recording
 
 export interface PreparedRecording extends Recording {
   encodedTrack: Uint8Array;
-}
-
-/** Also removes NUL, which PostgreSQL rejects, and an emoji cut in half. */
-function truncateTitle(title: string): string {
-  return title
-    .replaceAll('\0', '')
-    .trim()
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(/\p{Surrogate}/gu, '')
-    .trim();
 }
 
 /** Returns null when the filtered `segments` are too short for a ride. */
@@ -79,7 +69,7 @@ export function prepareRecording(
     platform: input.platform ?? null,
     externalId: input.externalId ?? null,
     deviceId: input.deviceId ?? null,
-    title: truncateTitle(input.title),
+    title: cleanTitle(input.title),
     encodedTrack: encodeTrack(segments),
   };
 }
