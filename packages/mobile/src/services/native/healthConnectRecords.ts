@@ -8,7 +8,7 @@ import {
   type HealthConnectRecord,
 } from 'react-native-health-connect';
 import type { Workout } from '../device';
-import { selectSamples } from './workoutSamples';
+import { selectHeartRates, selectRoutePoints } from './workoutSamples';
 
 type ExerciseRoute = NonNullable<ExerciseSessionRecord['exerciseRoute']>;
 type RouteLocation = ExerciseRoute['route'][number];
@@ -53,8 +53,8 @@ export function buildRecords(workout: Workout): HealthConnectRecord[] {
     startTime: formatTime(workout.startedAtMs),
     endTime: formatTime(workout.endedAtMs),
   };
-  const route = selectSamples(workout.route ?? [], workout).map(convertPoint);
-  const heartRates = selectSamples(workout.heartRates ?? [], workout);
+  const route = selectRoutePoints(workout).map(convertPoint);
+  const heartRates = selectHeartRates(workout);
   const records: HealthConnectRecord[] = [
     {
       recordType: 'ExerciseSession',

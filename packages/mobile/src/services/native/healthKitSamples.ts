@@ -6,7 +6,7 @@ import type {
 } from '@kingstinct/react-native-healthkit';
 import { MAX_ACCURACY_M } from '@quadrello/shared';
 import type { Workout } from '../device';
-import { selectSamples } from './workoutSamples';
+import { selectHeartRates, selectRoutePoints } from './workoutSamples';
 
 export const SAMPLE_TYPES = {
   workout: 'HKWorkoutTypeIdentifier',
@@ -40,7 +40,7 @@ export function buildQuantities(workout: Workout): QuantitySampleForSaving[] {
       unit: 'kcal',
     });
   }
-  for (const sample of selectSamples(workout.heartRates ?? [], workout)) {
+  for (const sample of selectHeartRates(workout)) {
     quantities.push({
       startDate: new Date(sample.timeMs),
       endDate: new Date(sample.timeMs),
@@ -53,7 +53,7 @@ export function buildQuantities(workout: Workout): QuantitySampleForSaving[] {
 }
 
 export function buildLocations(workout: Workout): LocationForSaving[] {
-  return selectSamples(workout.route ?? [], workout).map(point => ({
+  return selectRoutePoints(workout).map(point => ({
     date: new Date(point.timeMs),
     latitude: point.lat,
     longitude: point.lon,

@@ -1,5 +1,6 @@
 // Selects the route points or heart rates that a health store accepts.
 
+import type { TrackPoint } from '@quadrello/shared';
 import type { Workout } from '../device';
 
 /** Keeps a route below Health Connect's limit of 1,000,000 bytes a record. */
@@ -9,7 +10,7 @@ export const MAX_SAMPLE_COUNT = 8000;
  * Returns at most MAX_SAMPLE_COUNT samples, evenly spaced by index, whose times
  * increase strictly from `startedAtMs` up to, but excluding, `endedAtMs`.
  */
-export function selectSamples<Sample extends { timeMs: number }>(
+function selectSamples<Sample extends { timeMs: number }>(
   samples: Sample[],
   { startedAtMs, endedAtMs }: Workout
 ): Sample[] {
@@ -23,4 +24,19 @@ export function selectSamples<Sample extends { timeMs: number }>(
   }
   const stride = Math.ceil(validSamples.length / MAX_SAMPLE_COUNT);
   return validSamples.filter((_sample, index) => index % stride === 0);
+}
+
+export function selectRoutePoints(workout: Workout): TrackPoint[] {
+  return selectSamples(workout.route ?? [], workout);
+}
+
+/** Omits the value 0, which a sensor reports without skin contact. */
+export function selectHeartRates(
+  workout: Workout
+): NonNullable<Workout['heartRates']> {
+  const heartRates = workout.heartRates ?? [];
+  return selectSamples(
+    heartRates.filter(sample => sample.hr > 0),
+    workout
+  );
 }
