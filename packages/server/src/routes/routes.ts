@@ -4,9 +4,9 @@ import { MAX_UPLOAD_FILE_BYTES } from '@quadrello/shared';
 import { Router } from 'express';
 import type { AppContext } from '../context';
 import { getSessionUser } from '../middleware/authenticate';
-import { importRoute } from '../services/routes/importRoute';
-import { getRoute, listRoutes } from '../services/routes/routeQueries';
-import { deleteRoute } from '../services/routes/routeStore';
+import { importRoute } from '../services/plannedRoutes/importRoute';
+import { getRoute, listRoutes } from '../services/plannedRoutes/routeQueries';
+import { deleteRoute } from '../services/plannedRoutes/routeStore';
 import { receiveFileInMemory } from './fileUpload';
 import { parseIdParameter } from './parameters';
 

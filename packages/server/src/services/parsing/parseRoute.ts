@@ -8,7 +8,10 @@ import {
   type FileTrack,
 } from '../activityFiles/activityFile';
 import { readActivityFile } from '../activityFiles/readActivityFile';
-import { prepareRoute, type RoutePreparation } from '../routes/prepareRoute';
+import {
+  prepareRoute,
+  type RoutePreparation,
+} from '../plannedRoutes/prepareRoute';
 import { unpackContent, type SizeLimits } from './fileContent';
 
 export interface RouteTask {
