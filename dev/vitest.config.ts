@@ -1,0 +1,7 @@
+// Test configuration of the dev tooling. The contract suite needs PostgreSQL.
+
+import { defineProject } from 'vitest/config';
+
+export default defineProject({
+  test: { name: 'dev', testTimeout: 60_000, hookTimeout: 60_000 },
+});
