@@ -1,0 +1,21 @@
+/* The app's fonts, under the family names that they have on a phone. */
+
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../packages/mobile/src/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../packages/mobile/src/assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../packages/mobile/src/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../packages/mobile/src/assets/fonts/Inter-Bold.ttf');
+}

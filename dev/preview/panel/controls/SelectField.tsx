@@ -1,0 +1,34 @@
+// A labelled drop-down list.
+
+import type { ReactElement } from 'react';
+
+interface SelectFieldProps<Value extends string> {
+  label: string;
+  value: Value;
+  /** Labels by value. */
+  options: Record<Value, string>;
+  onChange(value: Value): void;
+}
+
+export default function SelectField<Value extends string>({
+  label,
+  value,
+  options,
+  onChange,
+}: SelectFieldProps<Value>): ReactElement {
+  return (
+    <label className="field">
+      {label}
+      <select
+        value={value}
+        onChange={event => onChange(event.target.value as Value)}
+      >
+        {Object.entries<string>(options).map(([optionValue, optionLabel]) => (
+          <option key={optionValue} value={optionValue}>
+            {optionLabel}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}

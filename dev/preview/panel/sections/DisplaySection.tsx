@@ -1,0 +1,62 @@
+// The phone's system language, text size and colour scheme.
+
+import { LOCALE_NAMES, LOCALES } from '@quadrello/shared';
+import { Languages } from 'lucide-react';
+import type { ReactElement } from 'react';
+import Section from '../controls/Section';
+import SelectField from '../controls/SelectField';
+import type { PanelSectionProps } from './sectionProps';
+
+const LANGUAGE_OPTIONS: Record<string, string> = {
+  'en-GB': 'English (UK)',
+  ...Object.fromEntries(
+    LOCALES.map(locale => {
+      const { region } = new Intl.Locale(locale).maximize();
+      return [`${locale}-${region}`, `${LOCALE_NAMES[locale]} (${region})`];
+    })
+  ),
+};
+
+const TEXT_SIZE_OPTIONS = Object.fromEntries(
+  [100, 130, 160, 200].map(percent => [percent, `${percent}%`])
+);
+
+const COLOR_SCHEME_OPTIONS: Record<string, string> = {
+  '': 'As this computer',
+  light: 'Light',
+  dark: 'Dark',
+};
+
+export default function DisplaySection({
+  phone,
+}: PanelSectionProps): ReactElement {
+  // A frame's preferred colour scheme is that of the page around it.
+  const pageStyle = document.documentElement.style;
+  return (
+    <Section title="Display" icon={Languages}>
+      <SelectField
+        label="Appearance"
+        value={pageStyle.colorScheme}
+        options={COLOR_SCHEME_OPTIONS}
+        onChange={scheme => pageStyle.setProperty('color-scheme', scheme)}
+      />
+      <SelectField
+        label="Language"
+        value={phone.settings.languageTag}
+        options={LANGUAGE_OPTIONS}
+        onChange={languageTag =>
+          phone.restartApp({ settings: { languageTag } })
+        }
+      />
+      <SelectField
+        label="Text size"
+        value={String(Math.round(phone.settings.textScale * 100))}
+        options={TEXT_SIZE_OPTIONS}
+        onChange={percent =>
+          phone.restartApp({ settings: { textScale: Number(percent) / 100 } })
+        }
+      />
+      <p className="hint">Changing language or text size restarts the app.</p>
+    </Section>
+  );
+}
