@@ -1,0 +1,9 @@
+// Captures every screen and state into .output/screenshots.
+
+import { defineConfig } from '@playwright/test';
+import { BASE_CONFIG } from '../support/baseConfig';
+
+export default defineConfig(BASE_CONFIG, {
+  timeout: 240_000,
+  use: { deviceScaleFactor: 2 },
+});
