@@ -1,0 +1,3 @@
+.section {
+  background: var(--color-surface);
+}

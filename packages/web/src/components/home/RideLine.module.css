@@ -1,0 +1,49 @@
+/* The position is a zero-length dash with round caps, so one dash offset
+   animates it together with the track. */
+
+.line {
+  fill: none;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-dashoffset: 0.5;
+}
+
+.animated {
+  animation: draw 3s linear backwards;
+}
+
+.trackCasing,
+.track {
+  stroke-dasharray: 100 200;
+}
+
+.positionCasing,
+.position {
+  stroke-dasharray: 0 100;
+}
+
+.trackCasing {
+  stroke: var(--color-surface);
+  stroke-width: 0.17;
+}
+
+.track {
+  stroke: var(--color-text-primary);
+  stroke-width: 0.08;
+}
+
+.positionCasing {
+  stroke: var(--color-surface);
+  stroke-width: 0.44;
+}
+
+.position {
+  stroke: var(--color-text-primary);
+  stroke-width: 0.28;
+}
+
+@keyframes draw {
+  from {
+    stroke-dashoffset: 99.5;
+  }
+}

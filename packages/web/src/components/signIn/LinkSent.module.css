@@ -1,0 +1,8 @@
+.email {
+  display: block;
+  margin-bottom: var(--space-s);
+}
+
+.countdown {
+  font-variant-numeric: tabular-nums;
+}

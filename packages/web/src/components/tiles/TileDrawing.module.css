@@ -1,0 +1,41 @@
+.drawing {
+  display: block;
+  width: 100%;
+}
+
+.denseDrawing {
+  composes: drawing;
+  border-radius: var(--radius-m);
+  background: var(--color-surface-variant);
+  shape-rendering: crispEdges;
+}
+
+.empty {
+  fill: var(--color-surface-variant);
+}
+
+.claimed {
+  fill: color-mix(in srgb, var(--color-accent) 32%, var(--color-surface));
+}
+
+.square {
+  fill: var(--color-accent);
+}
+
+.new {
+  fill: var(--color-highlight);
+}
+
+.target {
+  fill: color-mix(in srgb, var(--color-highlight) 22%, var(--color-surface));
+  stroke: var(--color-highlight);
+  stroke-width: 0.05;
+  stroke-dasharray: 0.12 0.083;
+}
+
+.denseDrawing .target {
+  fill: var(--color-highlight);
+  stroke-width: 3px;
+  stroke-dasharray: none;
+  vector-effect: non-scaling-stroke;
+}

@@ -1,0 +1,14 @@
+// Makes the browser ask before the tab is closed or reloaded.
+
+import { useEffect } from 'react';
+
+export function useUnloadWarning(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    const preventUnload = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  }, [isEnabled]);
+}

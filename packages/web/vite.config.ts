@@ -1,0 +1,12 @@
+// Builds the website into dist/, which the server serves.
+
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  plugins: [react()],
+  build: {
+    // The server's Content-Security-Policy allows no data: URLs.
+    assetsInlineLimit: 0,
+  },
+});
