@@ -5,9 +5,6 @@ import { lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/client';
 import { workerPools } from '../db/schema/workerPools';
 
-export const HEARTBEAT_INTERVAL_MS = 4000;
-const HEARTBEAT_TIMEOUT_S = 20;
-
 export async function recordHeartbeat(
   queryable: Queryable,
   poolId: string
@@ -25,8 +22,11 @@ export async function recordHeartbeat(
  * A process that was only unreachable can still be running an unlocked job, so
  * every task must tolerate a second, concurrent run.
  */
-export async function unlockAbandonedJobs(queryable: Queryable): Promise<void> {
-  const deadline = sql`now() - make_interval(secs => ${HEARTBEAT_TIMEOUT_S})`;
+export async function unlockAbandonedJobs(
+  queryable: Queryable,
+  heartbeatTimeoutS: number
+): Promise<void> {
+  const deadline = sql`now() - make_interval(secs => ${heartbeatTimeoutS})`;
   await queryable
     .delete(workerPools)
     .where(lt(workerPools.heartbeatAt, deadline));

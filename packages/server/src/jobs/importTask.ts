@@ -8,7 +8,7 @@ import { importPayloadSchema } from '../services/imports/queueImport';
 import { endImport, runImport } from '../services/imports/runImport';
 import { enqueueJob } from '../services/jobQueue';
 
-export const MAX_IMPORT_RETRY_COUNT = 20;
+const MAX_IMPORT_RETRY_COUNT = 20;
 // graphile-worker's own backoff grows to hours, and every restart advances it.
 const RETRY_DELAY_MS = 5000;
 

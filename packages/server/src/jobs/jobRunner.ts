@@ -2,11 +2,7 @@
 
 import { setTimeout } from 'node:timers/promises';
 import type { AppContext } from '../context';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  recordHeartbeat,
-  unlockAbandonedJobs,
-} from './crashRecovery';
+import { recordHeartbeat, unlockAbandonedJobs } from './crashRecovery';
 import { createRunnerOptions, QueueRunner } from './queueRunner';
 import { createArchiveTaskList, createTaskList, CRONTAB } from './taskLists';
 
@@ -14,6 +10,9 @@ export interface JobRunner {
   /** Waits for running jobs. An import stops after its current batch. */
   stop(): Promise<void>;
 }
+
+const HEARTBEAT_INTERVAL_MS = 4000;
+const HEARTBEAT_TIMEOUT_S = 20;
 
 const TASK_CONCURRENCY = 4;
 export const ARCHIVE_CONCURRENCY = 2;
@@ -51,7 +50,7 @@ export async function startJobRunner(context: AppContext): Promise<JobRunner> {
     for (const runner of runners) {
       await recordHeartbeat(database, await runner.ensureRunning());
     }
-    await unlockAbandonedJobs(database);
+    await unlockAbandonedJobs(database, HEARTBEAT_TIMEOUT_S);
   }
 
   async function maintainRunnersUntilStopped(): Promise<void> {

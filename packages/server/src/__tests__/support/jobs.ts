@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
 import type { AppContext } from '../../context';
 
-const POLL_OPTIONS = { timeout: 50_000, interval: 25 };
+export const POLL_OPTIONS = { timeout: 50_000, interval: 25 };
 
 /** Makes every job that is due on the test clock available; returns their count. */
 async function releaseDueJobs({ database, clock }: AppContext) {

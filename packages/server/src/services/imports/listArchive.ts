@@ -156,9 +156,8 @@ class ArchiveScanner {
         `${ACTIVITIES_CSV_NAME} exceeds ${MAX_UPLOAD_FILE_BYTES} bytes`
       );
     }
-    this.stravaExport ??= await readStravaExport(
-      name,
-      await zip.file.openReadStreamPromise(entry)
+    this.stravaExport ??= await readStravaExport(name, () =>
+      zip.file.openReadStreamPromise(entry)
     );
   }
 }

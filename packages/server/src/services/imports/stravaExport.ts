@@ -17,6 +17,8 @@ export interface StravaExport {
   metadataByFileKey: Map<string, ArchiveMetadata>;
 }
 
+// Strava writes commas. A spreadsheet in many locales saves semicolons.
+const CSV_DELIMITERS = [',', ';'];
 const CSV_OPTIONS: Options = {
   bom: true,
   relax_quotes: true,
@@ -33,42 +35,43 @@ function getFileKey(relativeName: string): string {
   return relativeName.toLowerCase().replace(/\.gz$/, '');
 }
 
-function addRow({ metadataByFileKey }: StravaExport, cells: string[]): void {
+async function collectMetadata(
+  rows: AsyncIterable<string[]>
+): Promise<Map<string, ArchiveMetadata>> {
+  const metadataByFileKey = new Map<string, ArchiveMetadata>();
   // Only the first four columns have had the same indices in all years.
-  const [stravaActivityId, , title, type, ...otherCells] = cells;
-  const fileName = otherCells.find(cell => ACTIVITY_FILE_PATTERN.test(cell));
-  if (
-    fileName &&
-    ACTIVITY_ID_PATTERN.test(stravaActivityId) &&
-    metadataByFileKey.size < MAX_ARCHIVE_ENTRY_COUNT
-  ) {
-    metadataByFileKey.set(getFileKey(fileName), {
-      stravaActivityId,
-      title: cleanTitle(title),
-      exclusion: classifyActivityType(type),
-    });
+  for await (const [stravaActivityId, , title, type, ...cells] of rows) {
+    const fileName = cells.find(cell => ACTIVITY_FILE_PATTERN.test(cell));
+    if (fileName && metadataByFileKey.size < MAX_ARCHIVE_ENTRY_COUNT) {
+      // A spreadsheet can round a long id to a form such as 1.23457E+10.
+      const hasId = ACTIVITY_ID_PATTERN.test(stravaActivityId);
+      metadataByFileKey.set(getFileKey(fileName), {
+        stravaActivityId: hasId ? stravaActivityId : undefined,
+        title: cleanTitle(title),
+        exclusion: classifyActivityType(type),
+      });
+    }
   }
+  return metadataByFileKey;
 }
 
 /** Returns null for another service's file of the same name. */
 export async function readStravaExport(
   csvEntryName: string,
-  csvStream: Readable
+  openCsv: () => Promise<Readable>
 ): Promise<StravaExport | null> {
-  const stravaExport: StravaExport = {
-    rootPrefix: csvEntryName.slice(0, -ACTIVITIES_CSV_NAME.length),
-    metadataByFileKey: new Map(),
-  };
-  await pipeline(
-    csvStream,
-    parse(CSV_OPTIONS),
-    async (rows: AsyncIterable<string[]>) => {
-      for await (const cells of rows) {
-        addRow(stravaExport, cells);
-      }
+  const rootPrefix = csvEntryName.slice(0, -ACTIVITIES_CSV_NAME.length);
+  for (const delimiter of CSV_DELIMITERS) {
+    const metadataByFileKey = await pipeline(
+      await openCsv(),
+      parse({ ...CSV_OPTIONS, delimiter }),
+      collectMetadata
+    );
+    if (metadataByFileKey.size > 0) {
+      return { rootPrefix, metadataByFileKey };
     }
-  );
-  return stravaExport.metadataByFileKey.size > 0 ? stravaExport : null;
+  }
+  return null;
 }
 
 export function findStravaMetadata(

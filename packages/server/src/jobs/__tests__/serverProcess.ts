@@ -1,0 +1,10 @@
+// Entry of a server in a child process, which a test can kill. It sends its
+// port to the parent.
+
+import { parseConfig } from '../../config/config';
+import { startServer } from '../../startServer';
+
+const { port } = await startServer(parseConfig(process.env), {
+  parserWorkerUrl: new URL(process.argv[2]),
+});
+process.send?.(port);
