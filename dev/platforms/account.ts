@@ -36,6 +36,8 @@ export class Account {
   /** The API requests that were made with a valid access token. */
   readonly requests: { url: string; status: number }[] = [];
   grant: Grant | null = null;
+  /** Strava answers this many further refreshes and revocations with 503. */
+  tokenFailureCount = 0;
 
   constructor(readonly name: string) {}
 

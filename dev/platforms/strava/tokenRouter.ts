@@ -55,6 +55,16 @@ export function createTokenRouter(registry: AccountRegistry): Router {
 
   const router = Router().use(express.urlencoded());
 
+  router.use(({ body }, response, next) => {
+    const account = registry.findByToken(body.refresh_token ?? body.token);
+    if (account && account.tokenFailureCount > 0) {
+      account.tokenFailureCount--;
+      response.status(503).end();
+    } else {
+      next();
+    }
+  });
+
   router.post('/token', ({ body }, response) => {
     if (body.client_id !== CLIENT_ID) {
       response

@@ -23,6 +23,51 @@ CREATE TABLE "sign_in_links" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"state" text NOT NULL,
+	"account_id" text,
+	"encrypted_tokens" text,
+	"last_sync_at" timestamp (3) with time zone,
+	"last_full_listing_at" timestamp (3) with time zone,
+	"removed_ride_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "oauth_states" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "platform_items" (
+	"user_id" uuid NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"external_id" text NOT NULL,
+	"name" text NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"version" text,
+	"skip_reason" text,
+	"is_pending" boolean DEFAULT true NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"listed_by_job_id" uuid,
+	CONSTRAINT "platform_items_connection_id_kind_external_id_pk" PRIMARY KEY("connection_id","kind","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "platform_syncs" (
+	"import_job_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"phase" text NOT NULL,
+	"page_number" integer DEFAULT 1 NOT NULL,
+	"is_full_listing" boolean NOT NULL,
+	"step_count" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -177,6 +222,13 @@ CREATE TABLE "worker_pools" (
 --> statement-breakpoint
 ALTER TABLE "export_tickets" ADD CONSTRAINT "export_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oauth_states" ADD CONSTRAINT "oauth_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_items" ADD CONSTRAINT "platform_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_items" ADD CONSTRAINT "platform_items_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_syncs" ADD CONSTRAINT "platform_syncs_import_job_id_import_jobs_id_fk" FOREIGN KEY ("import_job_id") REFERENCES "public"."import_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_syncs" ADD CONSTRAINT "platform_syncs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_syncs" ADD CONSTRAINT "platform_syncs_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skipped_files" ADD CONSTRAINT "skipped_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -195,6 +247,12 @@ ALTER TABLE "tiles" ADD CONSTRAINT "tiles_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "tiles" ADD CONSTRAINT "tiles_user_id_first_ride_id_rides_user_id_id_fk" FOREIGN KEY ("user_id","first_ride_id") REFERENCES "public"."rides"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "export_tickets_user_id_index" ON "export_tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "connections_user_id_platform_index" ON "connections" USING btree ("user_id","platform");--> statement-breakpoint
+CREATE INDEX "connections_platform_account_id_index" ON "connections" USING btree ("platform","account_id");--> statement-breakpoint
+CREATE INDEX "oauth_states_user_id_index" ON "oauth_states" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "platform_items_user_id_index" ON "platform_items" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "platform_syncs_connection_id_index" ON "platform_syncs" USING btree ("connection_id");--> statement-breakpoint
+CREATE INDEX "platform_syncs_user_id_index" ON "platform_syncs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "import_jobs_user_id_created_at_index" ON "import_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "skipped_files_user_id_index" ON "skipped_files" USING btree ("user_id");--> statement-breakpoint

@@ -3,6 +3,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { ApiError } from './errors';
+import { PlatformError } from './services/platforms/platformError';
 
 function getStackFrames({ stack = '', message }: Error): string[] {
   return stack
@@ -20,10 +21,12 @@ function serializeError(error: unknown): object {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
+  const hasSafeMessage =
+    error instanceof ApiError || error instanceof PlatformError;
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
-    message: error instanceof ApiError ? error.message : undefined,
+    message: hasSafeMessage ? error.message : undefined,
     query: error instanceof DrizzleQueryError ? error.query : undefined,
     stack: getStackFrames(error),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),

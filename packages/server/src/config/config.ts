@@ -2,6 +2,7 @@
 
 import path from 'node:path';
 import { z } from 'zod';
+import { parsePlatformConfig, type PlatformConfig } from './platformConfig';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -21,6 +22,7 @@ export interface Config {
   googleClientIds: string[];
   appleTeamId: string | undefined;
   androidCertificateFingerprints: string[];
+  platforms: PlatformConfig | null;
 }
 
 const listSchema = z
@@ -54,9 +56,11 @@ const environmentSchema = z.object({
 
 /** Throws an error that names every invalid variable, but none of the values. */
 export function parseConfig(environment: Environment): Config {
-  const { data: variables, error } = environmentSchema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+  const nonEmptyVariables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value)
   );
+  const { data: variables, error } =
+    environmentSchema.safeParse(nonEmptyVariables);
   if (error) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
   }
@@ -74,5 +78,6 @@ export function parseConfig(environment: Environment): Config {
     googleClientIds: variables.GOOGLE_CLIENT_IDS,
     appleTeamId: variables.APPLE_TEAM_ID,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    platforms: parsePlatformConfig(nonEmptyVariables),
   };
 }

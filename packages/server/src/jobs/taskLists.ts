@@ -3,13 +3,19 @@
 import type { TaskList } from 'graphile-worker';
 import type { AppContext } from '../context';
 import { deleteExpiredCredentials } from '../services/auth/expiredCredentials';
+import { CONFIRM_STRAVA_EVENT_TASK } from '../services/connections/stravaEvents';
+import { REVOKE_TOKENS_TASK } from '../services/connections/tokenRevocation';
 import { MAIL_FEEDBACK_TASK, mailFeedback } from '../services/feedback';
 import {
   IMPORT_ARCHIVE_TASK,
   IMPORT_FILE_TASK,
 } from '../services/imports/queueImport';
 import { removeAbandonedUploads } from '../services/imports/uploads';
+import { SYNC_STEP_TASK } from '../services/sync/syncLifecycle';
 import { createImportTask } from './importTask';
+import { createRevokeTokensTask } from './revokeTokensTask';
+import { createStravaEventTask } from './stravaEventTask';
+import { createSyncStepTask } from './syncStepTask';
 
 export const CRONTAB = `
 17 * * * * removeAbandonedUploads ?max=3
@@ -23,6 +29,9 @@ export function createTaskList(context: AppContext): TaskList {
     removeAbandonedUploads: () => removeAbandonedUploads(context),
     deleteExpiredCredentials: () => deleteExpiredCredentials(context),
     [MAIL_FEEDBACK_TASK]: payload => mailFeedback(context, payload),
+    [SYNC_STEP_TASK]: createSyncStepTask(context),
+    [CONFIRM_STRAVA_EVENT_TASK]: createStravaEventTask(context),
+    [REVOKE_TOKENS_TASK]: createRevokeTokensTask(context),
   };
 }
 

@@ -6,6 +6,10 @@ import { ApiError } from '../errors';
 import { requireSession } from '../middleware/authenticate';
 import { createAccountExportRouter, createAccountRouter } from './account';
 import { createAuthRouter } from './auth';
+import {
+  createConnectionCallbackRouter,
+  createConnectionsRouter,
+} from './connections';
 import { createFeedbackRouter } from './feedback';
 import { createHealthRouter } from './health';
 import { createImportsRouter } from './imports';
@@ -15,6 +19,7 @@ import { createRoutesRouter } from './routes';
 import { createScoreRouter } from './score';
 import { createTilesRouter } from './tiles';
 import { createWatchRouter } from './watch';
+import { createWebhooksRouter } from './webhooks';
 
 export function createApiRouter(context: AppContext): Router {
   const router = Router();
@@ -27,6 +32,8 @@ export function createApiRouter(context: AppContext): Router {
   router.use('/health', createHealthRouter(context));
   router.use('/auth', createAuthRouter(context));
   router.use('/account', createAccountExportRouter(context));
+  router.use('/connections', createConnectionCallbackRouter());
+  router.use('/webhooks', createWebhooksRouter(context));
 
   router.use(requireSession(context));
   // These two read their bodies themselves, with higher size limits.
@@ -41,6 +48,7 @@ export function createApiRouter(context: AppContext): Router {
   router.use('/watch', createWatchRouter(context));
   router.use('/imports', createImportsRouter(context));
   router.use('/routes', createRoutesRouter(context));
+  router.use('/connections', createConnectionsRouter(context));
 
   router.use(() => {
     throw new ApiError(404, 'not_found', 'no route matches method and path');

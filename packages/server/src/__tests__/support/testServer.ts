@@ -6,7 +6,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeAll } from 'vitest';
-import { createTemporaryDatabase } from '../../../../../dev/database';
+import {
+  createTemporaryDatabase,
+  type TemporaryDatabase,
+} from '../../../../../dev/database';
 import { parseConfig, type Environment } from '../../config/config';
 import type { AppContext } from '../../context';
 import { createLogger } from '../../logger';
@@ -21,12 +24,15 @@ interface TestServerOptions {
 export interface TestServer {
   url: string;
   context: AppContext;
+  temporaryDatabase: TemporaryDatabase;
   /** A client without a session. Paths omit `/api`. */
   api: supertest.Agent;
   /** Follows the system clock, and returns to it after each test. */
   clock: ReturnType<typeof createTestClock>;
   sentMails: Mail[];
   logLines: string[];
+  /** Keeps the database, but changes `url`, `context` and `api`. */
+  restart(): Promise<void>;
 }
 
 export const TEST_PUBLIC_URL = 'https://quadrello.test';
@@ -76,7 +82,7 @@ export function setUpTestServer(options: TestServerOptions = {}) {
       PORT: '0',
       ...(await options.getEnvironment?.()),
     });
-    const { port, context, stop } = await startServer(config, {
+    const overrides: ContextOverrides = {
       clock: server.clock,
       parserWorkerUrl: SOURCE_PARSER_WORKER_URL,
       mailer: { sendMail: async mail => server.sentMails.push(mail) },
@@ -84,11 +90,20 @@ export function setUpTestServer(options: TestServerOptions = {}) {
         write: line => server.logLines.push(line),
       }),
       ...(await options.getOverrides?.()),
-    });
-    cleanups.push(stop);
-    server.context = context;
-    server.url = `http://127.0.0.1:${port}`;
-    server.api = supertest.agent(`${server.url}/api`);
+    };
+    async function startInstance() {
+      const instance = await startServer(config, overrides);
+      server.context = instance.context;
+      server.url = `http://127.0.0.1:${instance.port}`;
+      server.api = supertest.agent(`${server.url}/api`);
+      return instance;
+    }
+    let instance = await startInstance();
+    cleanups.push(() => instance.stop());
+    server.restart = async () => {
+      await instance.stop();
+      instance = await startInstance();
+    };
   });
 
   afterEach(() => server.clock.reset());

@@ -6,6 +6,7 @@ import type { AppContext } from '../../context';
 import { runTransaction } from '../../db/client';
 import { signInLinks } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
+import { enqueueUserTokenRevocations } from '../connections/tokenRevocation';
 import { deleteRateLimitCounters } from '../rateLimits';
 import { getUserUploadDirectory } from '../uploadDirectory';
 import { lockUser } from './users';
@@ -19,6 +20,7 @@ export async function deleteAccount(
     // Links and counters exist before an account does, so no cascade reaches them.
     await transaction.delete(signInLinks).where(eq(signInLinks.email, email));
     await deleteRateLimitCounters(transaction, [email, userId]);
+    await enqueueUserTokenRevocations(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
   await rm(getUserUploadDirectory(config, userId), {

@@ -1,0 +1,151 @@
+// Reads activities and routes from Strava's API.
+
+import type { SkipReason } from '@quadrello/shared';
+import type { z } from 'zod';
+import type { StravaConfig } from '../../../config/platformConfig';
+import type { AppContext } from '../../../context';
+import {
+  normalizeHeartRate,
+  normalizeTimeMs,
+} from '../../activityFiles/pointFields';
+import { classifyActivityType } from '../../activityFiles/activityTypes';
+import { checkStatus, sendRequest } from '../http';
+import { parseJson } from '../json';
+import { isPlatformError, PlatformRateLimitError } from '../platformError';
+import type { ListedItem, PlatformAccess, PlatformProvider } from '../provider';
+import { createStravaOAuth } from './oauth';
+import { getResetTime } from './rateLimit';
+import {
+  activitySchema,
+  ownedActivitySchema,
+  routeSchema,
+  streamsSchema,
+} from './schemas';
+
+const PAGE_SIZE = 200;
+
+/** Adds the requests that confirm webhook events. */
+export interface StravaProvider extends PlatformProvider {
+  checkAccess(access: PlatformAccess): Promise<void>;
+  /** Returns null when the athlete owns no activity with that id. */
+  findActivity(
+    access: PlatformAccess,
+    externalId: string
+  ): Promise<ListedItem | null>;
+}
+
+type StravaActivity = z.infer<typeof activitySchema>;
+
+function getSkipReason(activity: StravaActivity): SkipReason | null {
+  if (activity.start_date === null) {
+    return 'corrupt';
+  }
+  if (activity.manual) {
+    return 'no_position';
+  }
+  return activity.trainer
+    ? 'virtual'
+    : classifyActivityType(activity.sport_type);
+}
+
+function toActivityItem(activity: StravaActivity): ListedItem {
+  return {
+    externalId: activity.id,
+    name: activity.name,
+    startedAt: activity.start_date,
+    version: null,
+    skipReason: getSkipReason(activity),
+  };
+}
+
+function toRouteItem(route: z.infer<typeof routeSchema>): ListedItem {
+  return {
+    externalId: route.id,
+    name: route.name,
+    startedAt: null,
+    version: route.updated_at,
+    skipReason: null,
+  };
+}
+
+export function createStravaProvider(
+  config: StravaConfig,
+  { clock, parserPool }: Pick<AppContext, 'clock' | 'parserPool'>
+): StravaProvider {
+  async function getResource(
+    { accessToken }: PlatformAccess,
+    path: string
+  ): Promise<Buffer> {
+    const response = await sendRequest(`${config.apiUrl}${path}`, {
+      headers: { Authorization: `Bearer ${accessToken}` },
+    });
+    if (response.status === 429) {
+      throw new PlatformRateLimitError(
+        getResetTime(response.headers, clock.now())
+      );
+    }
+    checkStatus(response, { 401: 'unauthorized', 404: 'not_found' });
+    return response.body;
+  }
+
+  return {
+    oauth: createStravaOAuth(config),
+
+    // Strava may return a short page before the end; only an empty one is last.
+    async listActivities(access, pageNumber) {
+      const body = await getResource(
+        access,
+        `/athlete/activities?page=${pageNumber}&per_page=${PAGE_SIZE}`
+      );
+      const items = parseJson(body, activitySchema.array()).map(toActivityItem);
+      return { items, isLastPage: items.length === 0 };
+    },
+
+    async listRoutes(access, pageNumber) {
+      const body = await getResource(
+        access,
+        `/athletes/${access.accountId}/routes?page=${pageNumber}&per_page=${PAGE_SIZE}`
+      );
+      const items = parseJson(body, routeSchema.array()).map(toRouteItem);
+      return { items, isLastPage: items.length === 0 };
+    },
+
+    async fetchTrack(access, { externalId, startedAt }) {
+      const body = await getResource(
+        access,
+        `/activities/${externalId}/streams?keys=latlng,time,heartrate&key_by_type=true`
+      );
+      const { latlng, time, heartrate } = parseJson(body, streamsSchema);
+      const startedAtMs = startedAt?.getTime() ?? NaN;
+      return latlng.data.map(([lat, lon], index) => ({
+        lat,
+        lon,
+        timeMs: normalizeTimeMs(startedAtMs + time.data[index] * 1000),
+        hr: normalizeHeartRate(heartrate.data[index]),
+      }));
+    },
+
+    async fetchRoute(access, { externalId }) {
+      const gpx = await getResource(access, `/routes/${externalId}/export_gpx`);
+      return parserPool.parseRoute(gpx);
+    },
+
+    async checkAccess(access) {
+      await getResource(access, '/athlete');
+    },
+
+    async findActivity(access, externalId) {
+      try {
+        const body = await getResource(access, `/activities/${externalId}`);
+        const activity = parseJson(body, ownedActivitySchema);
+        const isOwner = activity.athlete.id === access.accountId;
+        return isOwner ? toActivityItem(activity) : null;
+      } catch (error) {
+        if (isPlatformError(error, 'not_found')) {
+          return null;
+        }
+        throw error;
+      }
+    },
+  };
+}
