@@ -7,6 +7,9 @@ import pg from 'pg';
 
 export interface TemporaryDatabase {
   url: string;
+  /** Ends all connections, and refuses new ones until endOutage. */
+  startOutage(): Promise<void>;
+  endOutage(): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -88,6 +91,20 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabase(databaseName);
   return {
     url: getDatabaseUrl(databaseName),
+    async startOutage() {
+      await runStatement(
+        `alter database ${databaseName} allow_connections false`
+      );
+      await runStatement(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',
+        [databaseName]
+      );
+    },
+    async endOutage() {
+      await runStatement(
+        `alter database ${databaseName} allow_connections true`
+      );
+    },
     async drop() {
       await runStatement(`drop database ${databaseName} with (force)`);
     },

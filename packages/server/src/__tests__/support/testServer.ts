@@ -69,6 +69,7 @@ export function setUpTestServer(options: TestServerOptions = {}) {
   beforeAll(async () => {
     const database = await createTemporaryDatabase();
     cleanups.push(database.drop);
+    server.temporaryDatabase = database;
     const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'quadrello-'));
     cleanups.push(() => rm(uploadDirectory, { recursive: true, force: true }));
 

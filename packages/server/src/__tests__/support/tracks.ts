@@ -8,10 +8,12 @@ import {
   rideUploadResultSchema,
   unprojectX,
   unprojectY,
+  type Ride,
   type RideUpload,
   type TileCoordinates,
   type TrackSegment,
 } from '@quadrello/shared';
+import { MS_PER_DAY } from '../../services/durations';
 import type { TestUser } from './testUser';
 
 export interface TrackOptions {
@@ -101,4 +103,21 @@ export async function uploadRide(user: TestUser, options: RideOptions = {}) {
     .send(buildRideUpload(options))
     .expect(201);
   return rideUploadResultSchema.parse(response.body);
+}
+
+/** Returns the time `dayCount` days after DEFAULT_STARTED_AT. */
+export function getStartOnDay(dayCount: number) {
+  return new Date(Date.parse(DEFAULT_STARTED_AT) + dayCount * MS_PER_DAY);
+}
+
+export async function listUserRides(user: TestUser): Promise<Ride[]> {
+  const response = await user.api.get('/rides?limit=200').expect(200);
+  return response.body.rides;
+}
+
+export async function listUserTiles(
+  user: TestUser
+): Promise<TileCoordinates[]> {
+  const response = await user.api.get('/tiles').expect(200);
+  return response.body.tiles;
 }

@@ -3,7 +3,6 @@
 
 import {
   createLocalDateFormatter,
-  dateTimeSchema,
   idSchema,
   type MonthlyTotal,
   type RideListQuery,
@@ -19,7 +18,7 @@ import { serializeRide } from './rides';
 
 const MAX_MONTH_LENGTH_MS = 32 * MS_PER_DAY;
 
-const cursorFieldsSchema = z.tuple([dateTimeSchema, idSchema]);
+const cursorFieldsSchema = z.tuple([z.iso.datetime(), idSchema]);
 
 function encodeCursor({ startedAt, id }: RideRow): string {
   return Buffer.from(`${startedAt.toISOString()} ${id}`).toString('base64url');

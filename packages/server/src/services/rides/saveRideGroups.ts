@@ -60,10 +60,12 @@ async function saveRide(
   group: RideGroup
 ): Promise<Iterable<TileId>> {
   const ride = await deriveRide(transaction, userId, group);
+  // The ride's claims have been released; reassignTiles counts the new ones.
+  const row = { ...ride.row, newTileCount: 0 };
   await transaction
     .insert(rides)
-    .values(ride.row)
-    .onConflictDoUpdate({ target: [rides.userId, rides.id], set: ride.row });
+    .values(row)
+    .onConflictDoUpdate({ target: [rides.userId, rides.id], set: row });
   await saveRecordings(transaction, userId, group);
   await insertRideTiles(transaction, ride);
   return ride.visitTimesMs.keys();
