@@ -15,6 +15,7 @@ export interface Grant {
 
 export interface FixedResponse {
   status: number;
+  headers?: Record<string, string>;
   body?: string;
 }
 

@@ -56,9 +56,12 @@ export function requireAccessToken(
 
 export const sendFixedResponse: RequestHandler = (request, response, next) => {
   const account: Account = response.locals.account;
-  for (const [pathPart, { status, body }] of account.fixedResponses) {
+  for (const [
+    pathPart,
+    { status, headers = {}, body },
+  ] of account.fixedResponses) {
     if (request.path.includes(pathPart)) {
-      response.status(status).send(body);
+      response.status(status).set(headers).send(body);
       return;
     }
   }
