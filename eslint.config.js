@@ -82,6 +82,15 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['packages/{mobile,shared}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not implement it.' },
+      ],
+    },
+  },
   restrictImports(['packages/**'], []),
   restrictImports(['packages/shared/src/**'], [PLATFORM_IMPORTS]),
   restrictImports(

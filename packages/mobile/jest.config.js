@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@reduxjs',
   '@shopify/flash-list',
   'immer',

@@ -17,9 +17,14 @@ export type HealthSaveField = (typeof HEALTH_SAVE_FIELDS)[number];
 /** What the user types to confirm account deletion, in every language. */
 export const ACCOUNT_DELETION_KEYWORD = 'DELETE';
 
+export const goalSquareSchema = z
+  .int()
+  .min(MIN_GOAL_SQUARE)
+  .max(MAX_GOAL_SQUARE);
+
 const accountSettingsSchema = z.object({
   locale: z.enum(LOCALES),
-  goalSquare: z.int().min(MIN_GOAL_SQUARE).max(MAX_GOAL_SQUARE),
+  goalSquare: goalSquareSchema,
   hrUploadAllowed: z.boolean(),
   healthSaveFields: z
     .array(z.enum(HEALTH_SAVE_FIELDS))
