@@ -1,0 +1,81 @@
+// The user, the effective settings, and the formats that follow from them.
+
+import {
+  DEFAULT_GOAL_SQUARE,
+  resolveLocale,
+  type AccountSettings,
+  type AccountUpdate,
+  type DistanceUnit,
+  type Locale,
+} from '@quadrello/shared';
+import { createDateFormats, type DateFormats } from '../../helpers/dateFormats';
+import {
+  createNumberFormats,
+  type NumberFormats,
+} from '../../helpers/numberFormats';
+import type { RootState } from '../types';
+import { createAppSelector } from './createAppSelector';
+
+export type Formats = NumberFormats & DateFormats;
+
+export function selectUserId(state: RootState): string | null {
+  return state.account.user?.id ?? null;
+}
+
+export function selectIsSessionOpen(state: RootState): boolean {
+  return state.session.status === 'open';
+}
+
+export function selectUnsentUpdate({
+  account,
+}: RootState): AccountUpdate | undefined {
+  return account.user ? account.unsentUpdates[account.user.id] : undefined;
+}
+
+/** Includes changes that the server has not yet confirmed. */
+export const selectAccountSettings = createAppSelector(
+  [state => state.account.user, selectUnsentUpdate],
+  (user, unsentUpdate): Omit<AccountSettings, 'locale'> => ({
+    goalSquare: user?.goalSquare ?? DEFAULT_GOAL_SQUARE,
+    hrUploadAllowed: user?.hrUploadAllowed ?? false,
+    healthSaveFields: user?.healthSaveFields ?? [],
+    ...unsentUpdate,
+  })
+);
+
+export const selectLocale = createAppSelector(
+  [state => state.preferences, state => state.device.localeSettings],
+  ({ locale }, { languageTags }): Locale =>
+    locale ?? resolveLocale(languageTags)
+);
+
+export function selectDistanceUnit({
+  preferences,
+  device,
+}: RootState): DistanceUnit {
+  const deviceUnit = device.localeSettings.usesMetricSystem
+    ? 'kilometers'
+    : 'miles';
+  return preferences.distanceUnit ?? deviceUnit;
+}
+
+export function selectTimeZone(state: RootState): string {
+  return state.device.localeSettings.timeZone;
+}
+
+export const selectFormats = createAppSelector(
+  [selectLocale, selectDistanceUnit, state => state.device.localeSettings],
+  (
+    locale,
+    distanceUnit,
+    { languageTags, timeZone, uses24HourClock }
+  ): Formats => {
+    // The device's tag adds the region, as in en-GB or de-CH.
+    const languageTag =
+      languageTags.find(tag => tag.startsWith(`${locale}-`)) ?? locale;
+    return {
+      ...createNumberFormats(languageTag, distanceUnit),
+      ...createDateFormats(languageTag, timeZone, uses24HourClock),
+    };
+  }
+);

@@ -1,0 +1,78 @@
+// Writes rides to the health store, each at most once.
+
+import { attachHeartRate } from '@quadrello/shared';
+import { getRideTitle } from '../../helpers/rideTitle';
+import { buildWorkout, type WorkoutSource } from '../../helpers/workout';
+import type { Workout } from '../../services/device';
+import type { RideKey } from '../../services/storage/rideFiles';
+import { selectAccountSettings, selectFormats } from '../selectors/settings';
+import { workoutWriteFailed, workoutWriteStarted } from '../slices/workouts';
+import type { AsyncAppThunk } from '../types';
+import { reportStorageFailure } from './alerts';
+
+export function writeWorkout(workout: Workout): AsyncAppThunk {
+  return async (dispatch, getState, { healthStore }) => {
+    const state = getState();
+    if (state.writtenWorkoutIds.includes(workout.rideId)) {
+      return;
+    }
+    dispatch(workoutWriteStarted(workout.rideId));
+    try {
+      // The choice may come from another phone, so this one may not have asked
+      // yet. A prompt is possible only in the foreground.
+      const access = state.device.isForeground
+        ? await healthStore.requestWriteAccess(
+            selectAccountSettings(state).healthSaveFields
+          )
+        : 'granted';
+      if (access === 'granted') {
+        await healthStore.saveWorkout(workout);
+      } else {
+        dispatch(workoutWriteFailed({ workout, reason: access }));
+      }
+    } catch {
+      dispatch(workoutWriteFailed({ workout, reason: 'failed' }));
+    }
+  };
+}
+
+export function saveWorkout(source: WorkoutSource): AsyncAppThunk {
+  return async (dispatch, getState, { i18n }) => {
+    const state = getState();
+    const workout = buildWorkout(
+      source,
+      selectAccountSettings(state).healthSaveFields
+    );
+    if (workout) {
+      const title = getRideTitle(i18n.t, selectFormats(state), {
+        title: workout.title,
+        startedAt: workout.startedAtMs,
+      });
+      await dispatch(writeWorkout({ ...workout, title }));
+    }
+  };
+}
+
+/** Adds the heart rate that the watch sent during a joint ride. */
+export function savePhoneWorkout(key: RideKey): AsyncAppThunk {
+  return async (dispatch, getState, { rideFiles }) => {
+    if (
+      !selectAccountSettings(getState()).healthSaveFields.includes('workout')
+    ) {
+      return;
+    }
+    try {
+      const { jointId, title, segments, heartRates } =
+        await rideFiles.readRide(key);
+      await dispatch(
+        saveWorkout({
+          jointId,
+          title,
+          segments: attachHeartRate(segments, heartRates),
+        })
+      );
+    } catch {
+      dispatch(reportStorageFailure());
+    }
+  };
+}
