@@ -1,0 +1,61 @@
+// A route before Start: its length, its unclaimed tiles and the square it gives.
+
+import { getRouteLengthM } from '@quadrello/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FollowedRoute } from '../../helpers/followedRoute';
+import { formatSquare } from '../../helpers/numberFormats';
+import { useAppSelector, useFormats } from '../../hooks/useAppStore';
+import { useRouteGainText } from '../../hooks/useRouteGainText';
+import {
+  selectSquareAfterRoute,
+  selectUnclaimedRouteTileIds,
+} from '../../store/selectors/recording';
+import AppText from '../common/AppText';
+import Figure from '../common/Figure';
+import WrappingRow from '../common/WrappingRow';
+
+interface RouteOverviewPanelProps {
+  route: FollowedRoute;
+}
+
+export default function RouteOverviewPanel({
+  route,
+}: RouteOverviewPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatIncrease } = useFormats();
+  const unclaimedTileIds = useAppSelector(selectUnclaimedRouteTileIds);
+  const squareSize = useAppSelector(selectSquareAfterRoute)?.size ?? 0;
+  const gainText = useRouteGainText(unclaimedTileIds);
+  return (
+    <>
+      <View>
+        <AppText role="heading" variant="figure">
+          {route.name}
+        </AppText>
+        {gainText !== undefined && (
+          <AppText variant="secondaryStrong" color="accent">
+            {gainText}
+          </AppText>
+        )}
+      </View>
+      <WrappingRow>
+        <Figure
+          label={t('figures.distance')}
+          {...formatDistance(getRouteLengthM(route.line))}
+        />
+        <Figure
+          label={t('figures.newTiles')}
+          value={formatIncrease(unclaimedTileIds.length)}
+          color="highlightText"
+        />
+        <Figure
+          label={t('figures.squareAfter')}
+          value={formatSquare(squareSize)}
+          color="accent"
+        />
+      </WrappingRow>
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+// Gives components the active theme.
+
+import { createContext, useContext } from 'react';
+import { LIGHT_THEME, type Theme } from '../theme/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
