@@ -9,6 +9,7 @@ import {
   type SyncTrigger,
 } from '@quadrello/shared';
 import { approveAuthorization } from '../../../../../dev/platforms/consentClient';
+import type { StandInActivity } from '../../../../../dev/platforms/content';
 import {
   sendControlAction,
   type ControlAction,
@@ -98,6 +99,12 @@ export async function createPlatformRider(
       return body.rides.map((ride: { title: string }) => ride.title);
     },
 
+    async getLatestRideDetail() {
+      const { body } = await this.api.get('/rides').expect(200);
+      const response = await this.api.get(`/rides/${body.rides[0].id}`);
+      return response.body;
+    },
+
     async listRoutes() {
       const { body } = await this.api.get('/routes').expect(200);
       return routeListSchema.parse(body).routes;
@@ -122,5 +129,19 @@ export async function createSyncedRider(
   rider.account.addActivity(buildActivity(1));
   rider.account.addRoute(buildRoute());
   await rider.connect();
+  return rider;
+}
+
+/** Returns an unconnected rider whose account has one activity a day. */
+export async function createRiderWithHistory(
+  server: PlatformTestServer,
+  platform: Platform,
+  activityCount: number,
+  overrides: Partial<StandInActivity> = {}
+) {
+  const rider = await createPlatformRider(server, platform);
+  for (let ageDays = 0; ageDays < activityCount; ageDays++) {
+    rider.account.addActivity(buildActivity(ageDays, overrides));
+  }
   return rider;
 }

@@ -5,7 +5,6 @@ import { describe, expect, it } from 'vitest';
 import {
   createPlatformRider,
   createSyncedRider,
-  type PlatformRider,
 } from '../../__tests__/support/platformRider';
 import {
   buildActivity,
@@ -21,12 +20,6 @@ import {
 } from '../../__tests__/support/tracks';
 
 const server = setUpPlatformServer();
-
-async function getLatestRideDetail({ api }: PlatformRider) {
-  const { body } = await api.get('/rides');
-  const response = await api.get(`/rides/${body.rides[0].id}`).expect(200);
-  return response.body;
-}
 
 describe.each(PLATFORMS)('a sync of %s', platform => {
   it('imports the history on connection', async () => {
@@ -49,7 +42,7 @@ describe.each(PLATFORMS)('a sync of %s', platform => {
   it("stores an activity's title, start and tiles", async () => {
     const rider = await createSyncedRider(server, platform);
 
-    expect(await getLatestRideDetail(rider)).toMatchObject({
+    expect(await rider.getLatestRideDetail()).toMatchObject({
       ride: {
         source: 'platform',
         title: 'Ride 0',
@@ -63,7 +56,7 @@ describe.each(PLATFORMS)('a sync of %s', platform => {
     const rider = await createSyncedRider(server, platform);
     const [activityId] = rider.account.activities.keys();
 
-    const { ride } = await getLatestRideDetail(rider);
+    const { ride } = await rider.getLatestRideDetail();
 
     expect(String(Number(activityId))).not.toBe(activityId);
     expect(ride.externalId).toBe(activityId);
@@ -144,7 +137,7 @@ describe.each(PLATFORMS)('a sync of %s', platform => {
 
   it('does not restore a deleted ride after reconnecting', async () => {
     const rider = await createSyncedRider(server, platform);
-    const { ride } = await getLatestRideDetail(rider);
+    const { ride } = await rider.getLatestRideDetail();
     await rider.api.delete(`/rides/${ride.id}`).expect(200);
     await rider.disconnect();
 
@@ -165,7 +158,7 @@ describe.each(PLATFORMS)('a sync of %s', platform => {
 
       await rider.connect();
 
-      const { segments } = await getLatestRideDetail(rider);
+      const { segments } = await rider.getLatestRideDetail();
       expect(segments[0][0].hr).toBe(expectedHr);
     }
   );

@@ -4,23 +4,12 @@ import type { Platform } from '@quadrello/shared';
 import { expect, it, vi } from 'vitest';
 import { runDueJobs } from '../../__tests__/support/jobs';
 import {
-  createPlatformRider,
+  createRiderWithHistory,
   type PlatformRider,
 } from '../../__tests__/support/platformRider';
-import {
-  buildActivity,
-  setUpPlatformServer,
-} from '../../__tests__/support/platforms';
+import { setUpPlatformServer } from '../../__tests__/support/platforms';
 
 const server = setUpPlatformServer();
-
-async function createRiderWithHistory(platform: Platform, rideCount: number) {
-  const rider = await createPlatformRider(server, platform);
-  for (let ageDays = 0; ageDays < rideCount; ageDays++) {
-    rider.account.addActivity(buildActivity(ageDays));
-  }
-  return rider;
-}
 
 /** Connects Strava and returns while the sync is downloading activities. */
 async function startDownloads(rider: PlatformRider) {
@@ -34,7 +23,7 @@ async function startDownloads(rider: PlatformRider) {
 }
 
 it("stores what Strava's 100 reads allow, then waits for the quarter hour", async () => {
-  const rider = await createRiderWithHistory('strava', 120);
+  const rider = await createRiderWithHistory(server, 'strava', 120);
   // The activity list takes two reads and the route list one.
   const expectedRideCount = 97;
 
@@ -48,7 +37,7 @@ it("stores what Strava's 100 reads allow, then waits for the quarter hour", asyn
 });
 
 it('downloads each of 450 Strava rides once, across rate limits and restarts', async () => {
-  const rider = await createRiderWithHistory('strava', 450);
+  const rider = await createRiderWithHistory(server, 'strava', 450);
   await startDownloads(rider);
   await server.restart();
 
@@ -74,7 +63,7 @@ it('downloads each of 450 Strava rides once, across rate limits and restarts', a
 });
 
 it('reads every page of a Ride with GPS history', async () => {
-  const rider = await createRiderWithHistory('ridewithgps', 201);
+  const rider = await createRiderWithHistory(server, 'ridewithgps', 201);
 
   expect(await rider.connect()).toMatchObject({
     state: 'done',
@@ -83,7 +72,7 @@ it('reads every page of a Ride with GPS history', async () => {
 });
 
 it('stores no Strava ride after a disconnection during the sync', async () => {
-  const rider = await createRiderWithHistory('strava', 90);
+  const rider = await createRiderWithHistory(server, 'strava', 90);
   await startDownloads(rider);
 
   await rider.disconnect();
@@ -92,7 +81,7 @@ it('stores no Strava ride after a disconnection during the sync', async () => {
 });
 
 it('logs no failure when the account is deleted during the sync', async () => {
-  const rider = await createRiderWithHistory('strava', 90);
+  const rider = await createRiderWithHistory(server, 'strava', 90);
   await startDownloads(rider);
 
   await rider.api.delete('/account').expect(204);

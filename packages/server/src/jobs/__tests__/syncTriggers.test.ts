@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import type { Platform } from '@quadrello/shared';
 import {
   createPlatformRider,
+  createRiderWithHistory,
   createSyncedRider,
 } from '../../__tests__/support/platformRider';
 import {
@@ -63,6 +64,24 @@ describe('an automatic sync', () => {
     expect(listedJobs.map(job => job.id)).not.toContain(id);
   });
 
+  it('is deleted by the next sync when it added nothing', async () => {
+    const rider = await createSyncedRider(server, 'strava');
+    server.clock.advance(AUTOMATIC_SYNC_INTERVAL_MS);
+    const { id } = await rider.sync('automatic');
+
+    await rider.sync();
+
+    await rider.api.get(`/imports/${id}`).expect(404);
+  });
+
+  it('imports a ride that is older than the stored ones', async () => {
+    const rider = await createSyncedRider(server, 'strava');
+    rider.account.addActivity(buildActivity(365));
+    server.clock.advance(AUTOMATIC_SYNC_INTERVAL_MS);
+
+    expect(await rider.sync('automatic')).toMatchObject({ ridesAdded: 1 });
+  });
+
   it('is listed when it adds a ride', async () => {
     const rider = await createSyncedRider(server, 'strava');
     rider.account.addActivity(buildActivity(2));
@@ -77,10 +96,9 @@ describe('an automatic sync', () => {
 
 describe('a ride that is uploaded after 201 newer activities', () => {
   async function createRiderWithLateUpload(platform: Platform) {
-    const rider = await createPlatformRider(server, platform);
-    for (let ageDays = 0; ageDays < 201; ageDays++) {
-      rider.account.addActivity(buildActivity(ageDays, { kind: 'virtual' }));
-    }
+    const rider = await createRiderWithHistory(server, platform, 201, {
+      kind: 'virtual',
+    });
     await rider.connect();
     rider.account.addActivity(buildActivity(365));
     return rider;

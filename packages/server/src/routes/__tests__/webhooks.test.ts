@@ -138,6 +138,18 @@ describe('a delete event', () => {
     expect(await rider.listRideTitles()).toEqual(['Ride 1']);
   });
 
+  it('keeps a ride that Strava still has as a second activity', async () => {
+    const rider = await createSyncedRider(server, 'strava');
+    const [activityId] = rider.account.activities.keys();
+    rider.account.addActivity(buildActivity(0, { name: 'Second upload' }));
+    await rider.sync();
+    rider.account.activities.delete(activityId);
+
+    await sendActivityEvent(rider, 'delete', activityId);
+
+    expect(await rider.listRideTitles()).toEqual(['Second upload', 'Ride 1']);
+  });
+
   it('removes nothing while the activity exists', async () => {
     const rider = await createSyncedRider(server, 'strava');
     const [activityId] = rider.account.activities.keys();

@@ -10,8 +10,8 @@ import { enqueueJob } from '../jobQueue';
 import { isPlatformError } from '../platforms/platformError';
 import { getStravaProvider } from '../platforms/providers';
 import type { StravaEvent } from '../platforms/strava/schemas';
-import { removePlatformRecordings } from '../rides/platformRecordings';
-import { deleteItems, recordListedItems } from '../sync/platformItems';
+import { recordListedItems } from '../sync/platformItems';
+import { removeActivity } from '../sync/removeActivity';
 import { startSync } from '../sync/syncLifecycle';
 import { runAuthorizedRequest } from './accessTokens';
 import {
@@ -93,18 +93,10 @@ async function reconcileActivity(
           items: [activity],
           listedByJobId: null,
         });
-        await startSync(transaction, connection, 'webhook', now);
       } else {
-        await removePlatformRecordings(
-          transaction,
-          connection.userId,
-          'strava',
-          [activityId]
-        );
-        await deleteItems(transaction, { connectionId, kind: 'activity' }, [
-          activityId,
-        ]);
+        await removeActivity(transaction, connection, activityId);
       }
+      await startSync(transaction, connection, 'webhook', now);
     }
   );
 }

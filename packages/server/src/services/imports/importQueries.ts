@@ -1,7 +1,7 @@
 // Reads a user's import jobs in the form that the API returns.
 
 import type { ImportJob, ImportJobDetail } from '@quadrello/shared';
-import { and, desc, eq, gt, not, or } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import {
   importJobs,
@@ -13,6 +13,10 @@ import { findImportJob } from './importJobs';
 
 const MAX_LISTED_JOB_COUNT = 200;
 const MAX_LISTED_SKIPPED_FILE_COUNT = 1000;
+
+/** Selects the automatic syncs that have brought nothing. */
+export const IS_HIDDEN_JOB = sql`(${importJobs.isAutomatic}
+  and ${importJobs.ridesAdded} = 0 and ${importJobs.routesAdded} = 0)`;
 
 export function toApiImportJob({
   isAutomatic,
@@ -29,7 +33,6 @@ export function toApiImportJob({
   };
 }
 
-/** Omits automatic syncs that have brought nothing. */
 export async function listImportJobs(
   queryable: Queryable,
   userId: string
@@ -37,16 +40,7 @@ export async function listImportJobs(
   const jobs = await queryable
     .select()
     .from(importJobs)
-    .where(
-      and(
-        eq(importJobs.userId, userId),
-        or(
-          not(importJobs.isAutomatic),
-          gt(importJobs.ridesAdded, 0),
-          gt(importJobs.routesAdded, 0)
-        )
-      )
-    )
+    .where(and(eq(importJobs.userId, userId), not(IS_HIDDEN_JOB)))
     .orderBy(desc(importJobs.createdAt), importJobs.id)
     .limit(MAX_LISTED_JOB_COUNT);
   return jobs.map(toApiImportJob);

@@ -2,7 +2,7 @@
 // lock of lockConnection.
 
 import type { ImportErrorCode, SyncTrigger } from '@quadrello/shared';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import {
   platformSyncs,
@@ -16,6 +16,7 @@ import {
   finishImportJob,
   updateImportJob,
 } from '../imports/importJobs';
+import { IS_HIDDEN_JOB } from '../imports/importQueries';
 import { enqueueJob } from '../jobQueue';
 
 export const SYNC_STEP_TASK = 'runSyncStep';
@@ -56,6 +57,22 @@ async function findUnfinishedJob(
   return rows.at(0)?.job;
 }
 
+/** Without this, each app start would leave a job row behind. */
+async function deleteHiddenJobs(
+  transaction: Transaction,
+  { userId, platform }: ConnectionRow
+): Promise<void> {
+  await transaction
+    .delete(importJobs)
+    .where(
+      and(
+        eq(importJobs.userId, userId),
+        eq(importJobs.platform, platform),
+        IS_HIDDEN_JOB
+      )
+    );
+}
+
 /**
  * Returns the job of the connection's unfinished sync, if it has one. A
  * `webhook` sync lists nothing: it imports the activities that are pending.
@@ -78,6 +95,7 @@ export async function startSync(
     return unfinishedJob;
   }
 
+  await deleteHiddenJobs(transaction, connection);
   const job = await createImportJob(transaction, {
     userId,
     kind: 'platform',
