@@ -8,5 +8,13 @@ export default defineConfig({
   build: {
     // The server's Content-Security-Policy allows no data: URLs.
     assetsInlineLimit: 0,
+    rolldownOptions: {
+      output: {
+        // React changes less often than the pages, so it stays cached.
+        codeSplitting: {
+          groups: [{ name: 'react', test: /node_modules[\\/]react/ }],
+        },
+      },
+    },
   },
 });

@@ -1,4 +1,4 @@
-// Formats figures for display.
+// Formats figures and dates for display.
 
 import { BYTES_PER_GB, BYTES_PER_MB } from '@quadrello/shared';
 
@@ -23,6 +23,16 @@ export function formatPercent(fraction: number, locale: string): string {
   return fraction.toLocaleString(locale, {
     style: 'percent',
     roundingMode: 'floor',
+  });
+}
+
+/** Prefers the browser's regional variant of `locale`, such as en-GB for en. */
+export function formatDate(dateTime: string, locale: string): string {
+  const regionalLocale = navigator.languages.find(tag =>
+    tag.startsWith(`${locale}-`)
+  );
+  return new Date(dateTime).toLocaleDateString(regionalLocale ?? locale, {
+    dateStyle: 'medium',
   });
 }
 

@@ -14,7 +14,7 @@ import type { TileScene } from './tileScene';
 
 const ASPECT_RATIO = 3 / 2;
 const MIN_ROW_COUNT = 8;
-const PADDING_TILES = 1;
+const PADDING_RATIO = 0.05;
 /** Tiles up to this far from the square, or up to its size, are always shown. */
 const MIN_SEARCH_MARGIN_TILES = 16;
 
@@ -28,7 +28,8 @@ interface Viewport {
 function getExtent(values: number[]): { center: number; length: number } {
   const start = values.reduce((minimum, value) => Math.min(minimum, value));
   const end = values.reduce((maximum, value) => Math.max(maximum, value)) + 1;
-  return { center: (start + end) / 2, length: end - start + 2 * PADDING_TILES };
+  const padding = Math.ceil((end - start) * PADDING_RATIO);
+  return { center: (start + end) / 2, length: end - start + 2 * padding };
 }
 
 function computeViewport(tileIds: TileId[], square: TileBlock): Viewport {

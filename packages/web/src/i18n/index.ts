@@ -5,11 +5,12 @@ import { DEFAULT_LOCALE, resolveLocale } from '@quadrello/shared';
 import i18next from 'i18next';
 import resourcesToBackend from 'i18next-resources-to-backend';
 import { initReactI18next } from 'react-i18next';
+import { readStoredValue } from '../services/storage';
 
 const LOCALE_STORAGE_KEY = 'quadrello.locale';
 
 export async function initializeI18n(): Promise<void> {
-  const storedLocale = localStorage.getItem(LOCALE_STORAGE_KEY);
+  const storedLocale = readStoredValue(LOCALE_STORAGE_KEY);
 
   i18next.on('languageChanged', locale => {
     document.documentElement.lang = locale;

@@ -2,6 +2,7 @@
 // in a new tab, and all tabs must sign in and out together.
 
 import { WEBSITE_PATHS } from '@quadrello/shared';
+import { readStoredValue } from './storage';
 
 const TOKEN_STORAGE_KEY = 'quadrello.sessionToken';
 const RETURN_PATH_STORAGE_KEY = 'quadrello.returnPath';
@@ -25,7 +26,7 @@ export function subscribeToSession(listener: () => void): () => void {
 }
 
 export function getSessionToken(): string | null {
-  return localStorage.getItem(TOKEN_STORAGE_KEY);
+  return readStoredValue(TOKEN_STORAGE_KEY);
 }
 
 export function saveSessionToken(sessionToken: string): void {
@@ -54,7 +55,7 @@ export function isSessionRevoked(): boolean {
 
 /** Returns the path to open after sign-in. */
 export function getReturnPath(): string {
-  return localStorage.getItem(RETURN_PATH_STORAGE_KEY) ?? WEBSITE_PATHS.account;
+  return readStoredValue(RETURN_PATH_STORAGE_KEY) ?? WEBSITE_PATHS.account;
 }
 
 export function saveReturnPath(path: string): void {

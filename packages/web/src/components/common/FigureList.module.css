@@ -9,6 +9,7 @@
   flex: 1;
   flex-direction: column-reverse;
   justify-content: start;
+  gap: 2px;
   padding: var(--space-l) clamp(12px, 1.5vw, 20px);
   border-radius: var(--radius-l);
   background: var(--color-surface);
@@ -18,6 +19,7 @@
   color: var(--color-text-secondary);
   font-size: var(--font-small);
   font-weight: 500;
+  line-height: 1.3;
 }
 
 .list dd {

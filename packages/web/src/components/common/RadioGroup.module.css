@@ -20,13 +20,19 @@
   display: flex;
   flex: auto;
   align-items: center;
-  gap: clamp(6px, 1.5vw, 12px);
+  gap: var(--space-m);
   min-height: var(--touch-target);
-  padding: var(--space-s) clamp(10px, 2vw, 16px);
+  padding: var(--space-s) clamp(12px, 2vw, 16px);
   border: 1px solid var(--color-divider);
   border-radius: var(--radius-m);
   font-weight: 500;
+  line-height: 1.35;
   cursor: pointer;
+}
+
+.row .option {
+  gap: clamp(6px, 1.5vw, 12px);
+  padding-right: var(--space-s);
 }
 
 .option:hover,

@@ -22,9 +22,9 @@ export default function AppFeatures(): ReactNode {
   return (
     <section data-scheme="dark" className={styles.section}>
       <SplitSection
-        drawingSide="left"
-        drawing={
-          <div className={styles.devices}>
+        asidePosition="left"
+        aside={
+          <div aria-hidden className={styles.devices}>
             <PhoneDrawing />
             <WatchDrawing />
           </div>

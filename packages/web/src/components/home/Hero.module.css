@@ -21,7 +21,7 @@
 .text h1 {
   font-size: var(--font-display);
   line-height: 1.06;
-  letter-spacing: -0.045em;
+  letter-spacing: -0.04em;
 }
 
 .text h1 span {

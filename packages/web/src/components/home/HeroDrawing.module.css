@@ -7,7 +7,7 @@
 }
 
 .map {
-  mask-image: radial-gradient(closest-side, black 72%, transparent 108%);
+  mask-image: radial-gradient(closest-side, black 70%, transparent 102%);
 }
 
 .squareGrowth {

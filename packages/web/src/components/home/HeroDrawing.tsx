@@ -9,20 +9,21 @@ import { buildRoundedTilesPath } from '../../helpers/tilePaths';
 import { parseTileScene } from '../../helpers/tileScene';
 import TileDrawing from '../tiles/TileDrawing';
 import styles from './HeroDrawing.module.css';
+import Landscape from './Landscape';
 import NewTileBanner from './NewTileBanner';
 import RideLine from './RideLine';
 
 const SCENE_BEFORE_RIDE = parseTileScene(`
   ............
   ............
-  .....o......
+  ............
   ...oooo??...
   ....####?...
   ...o####oo..
   ..oo####o...
   ...o####o...
   ....oo.o....
-  .....o......
+  ............
   ............
 `);
 const SQUARE_GROWTH = parseTileScene(`
@@ -38,7 +39,7 @@ const SQUARE_GROWTH = parseTileScene(`
 const GROWN_SQUARE_SIZE = 5;
 
 const TRACK =
-  'M2.5 6.5C3.6 6.9 4.2 6.6 4.7 6S5.9 5.7 6.2 5.2 6.1 3.6 6.9 3.45 8.2 3.3 8.45 3.65 8.5 4.2 8.5 4.55';
+  'M250 650C360 690 420 660 470 600S600 575 630 520 620 360 700 345 820 330 845 365 850 420 850 460';
 
 /** `delayS` is the moment when the animated track enters the tile. */
 const NEW_TILES = [
@@ -65,6 +66,7 @@ export default function HeroDrawing(): ReactNode {
               style={{ animationDelay: `${delayS}s` }}
             />
           ))}
+          <Landscape />
           <RideLine pathData={TRACK} isAnimated />
         </TileDrawing>
       </div>

@@ -5,9 +5,10 @@ import { Download, HeartPulse, LocateFixed } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ButtonLink from '../common/ButtonLink';
+import Card from '../common/Card';
 import FeatureList from './FeatureList';
-import styles from './PrivacySummary.module.css';
 import SectionHeading from './SectionHeading';
+import SplitSection from './SplitSection';
 
 const FACTS = [
   { id: 'location', icon: LocateFixed },
@@ -18,21 +19,29 @@ const FACTS = [
 export default function PrivacySummary(): ReactNode {
   const { t } = useTranslation();
   return (
-    <section className={styles.section}>
-      <SectionHeading
-        title={t('home.privacy.title')}
-        text={t('home.privacy.text')}
-      />
-      <FeatureList
-        features={FACTS.map(({ id, icon }) => ({
-          icon,
-          title: t(`home.privacy.${id}.title`),
-          text: t(`home.privacy.${id}.text`),
-        }))}
-      />
-      <ButtonLink to={WEBSITE_PATHS.privacy} variant="outline">
-        {t('home.privacy.action')}
-      </ButtonLink>
+    <section>
+      <SplitSection
+        asidePosition="right"
+        aside={
+          <Card>
+            <FeatureList
+              features={FACTS.map(({ id, icon }) => ({
+                icon,
+                title: t(`home.privacy.${id}.title`),
+                text: t(`home.privacy.${id}.text`),
+              }))}
+            />
+          </Card>
+        }
+      >
+        <SectionHeading
+          title={t('home.privacy.title')}
+          text={t('home.privacy.text')}
+        />
+        <ButtonLink to={WEBSITE_PATHS.privacy} variant="outline">
+          {t('home.privacy.action')}
+        </ButtonLink>
+      </SplitSection>{' '}
     </section>
   );
 }

@@ -5,7 +5,7 @@
   fill: none;
   stroke-linecap: round;
   stroke-linejoin: round;
-  stroke-dashoffset: 0.5;
+  stroke-dashoffset: 1;
 }
 
 .animated {
@@ -24,26 +24,26 @@
 
 .trackCasing {
   stroke: var(--color-surface);
-  stroke-width: 0.17;
+  stroke-width: 15;
 }
 
 .track {
   stroke: var(--color-text-primary);
-  stroke-width: 0.08;
+  stroke-width: 7;
 }
 
 .positionCasing {
   stroke: var(--color-surface);
-  stroke-width: 0.44;
+  stroke-width: 44;
 }
 
 .position {
   stroke: var(--color-text-primary);
-  stroke-width: 0.28;
+  stroke-width: 28;
 }
 
 @keyframes draw {
   from {
-    stroke-dashoffset: 99.5;
+    stroke-dashoffset: 99;
   }
 }

@@ -7,6 +7,7 @@ import styles from './RideLine.module.css';
 const LAYERS = ['trackCasing', 'track', 'positionCasing', 'position'];
 
 interface RideLineProps {
+  /** In hundredths of a unit: browsers measure very short curves inexactly. */
   pathData: string;
   isAnimated?: boolean;
 }
@@ -16,7 +17,10 @@ export default function RideLine({
   isAnimated,
 }: RideLineProps): ReactNode {
   return (
-    <g className={clsx(styles.line, isAnimated && styles.animated)}>
+    <g
+      transform="scale(0.01)"
+      className={clsx(styles.line, isAnimated && styles.animated)}
+    >
       {LAYERS.map(layer => (
         <path
           key={layer}

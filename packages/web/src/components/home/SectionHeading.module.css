@@ -1,5 +1,5 @@
 .heading {
-  max-width: min(100%, 40rem);
+  max-width: min(100%, 48rem);
 }
 
 .heading h2 {

@@ -15,7 +15,7 @@
   gap: var(--space-xxl);
 }
 
-.drawing {
+.aside {
   width: min(100%, 540px);
   margin-inline: auto;
   container-type: inline-size;

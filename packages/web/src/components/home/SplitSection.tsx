@@ -1,28 +1,27 @@
-// The content of a home page section: text beside a drawing.
+// The content of a home page section: text, and a drawing or a card beside it.
 
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import styles from './SplitSection.module.css';
 
 interface SplitSectionProps {
-  drawing: ReactNode;
-  drawingSide: 'left' | 'right';
+  aside: ReactNode;
+  asidePosition: 'left' | 'right';
   children: ReactNode;
 }
 
 export default function SplitSection({
-  drawing,
-  drawingSide,
+  aside,
+  asidePosition,
   children,
 }: SplitSectionProps): ReactNode {
   return (
     <div className={styles.columns}>
       <div className={styles.text}>{children}</div>
       <div
-        aria-hidden
-        className={clsx(styles.drawing, drawingSide === 'left' && styles.left)}
+        className={clsx(styles.aside, asidePosition === 'left' && styles.left)}
       >
-        {drawing}
+        {aside}
       </div>
     </div>
   );

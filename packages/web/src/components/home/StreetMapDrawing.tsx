@@ -18,7 +18,7 @@ const CLAIMED_TILES = 'M-1 3h2v2h6v6h-8z';
 const SQUARE = 'M-1 5h6v7h-6z';
 const NEW_TILES = 'M1 3h2v2H1zM3 3h2v2H3z';
 const TARGET_TILE = 'M5.1 3.1h2v1.8h-2z';
-const TRACK = 'M1.3 10.5l.1-2.4 1.2-1.5-.06-2.11L4.1 4.36';
+const TRACK = 'M130 1050l10-240 120-150-6-211L410 436';
 
 export default function StreetMapDrawing(): ReactNode {
   return (

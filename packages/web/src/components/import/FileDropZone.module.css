@@ -5,8 +5,10 @@
 
 .zone {
   display: flex;
+  flex: 1;
   flex-direction: column;
   align-items: center;
+  justify-content: center;
   gap: var(--space-l);
   padding: clamp(24px, 4.5vw, 56px) var(--space-l);
   border: 2px dashed color-mix(in srgb, var(--color-accent) 35%, transparent);

@@ -1,8 +1,6 @@
-.stack,
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-items: start;
   gap: var(--space-l);
 }
 

@@ -8,12 +8,12 @@ import RecentImports from './RecentImports';
 
 export default function ImportStart(): ReactNode {
   return (
-    <div className={styles.columns}>
-      <div className={styles.stack}>
+    <>
+      <div className={styles.columns}>
         <FileDropZone />
-        <RecentImports />
+        <ExportGuide />
       </div>
-      <ExportGuide />
-    </div>
+      <RecentImports />
+    </>
   );
 }

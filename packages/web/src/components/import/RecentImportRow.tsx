@@ -5,6 +5,7 @@ import { ChevronRight, CircleCheck, Clock, FileX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { formatDate } from '../../helpers/format';
 import { getImportJobPath } from '../../helpers/importJobPath';
 import {
   describeJobProgress,
@@ -31,16 +32,13 @@ export default function RecentImportRow({
   const status = isImportActive(job)
     ? describeJobProgress(job, t)
     : describeJobResult(job, t);
-  const date = new Date(job.createdAt).toLocaleDateString(i18n.language, {
-    dateStyle: 'medium',
-  });
   return (
     <Link to={getImportJobPath(job.id)} className={styles.row}>
       <IconBadge {...STATE_BADGES[job.state]} />
       <span>
         <strong>{job.fileName}</strong>
         <small>
-          {status} · {date}
+          {status} · {formatDate(job.createdAt, i18n.language)}
         </small>
       </span>
       <ChevronRight size={20} />

@@ -41,9 +41,9 @@
 .navigation a {
   display: grid;
   place-items: center;
-  min-height: var(--touch-target);
-  padding-inline: clamp(12px, 2vw, 20px);
-  border-radius: var(--radius-l);
+  min-height: 44px;
+  padding-inline: clamp(14px, 2vw, 20px);
+  border-radius: var(--radius-m);
   color: var(--color-text-secondary);
   font-weight: 600;
   text-decoration: none;

@@ -15,7 +15,7 @@
 }
 
 .claimed {
-  fill: color-mix(in srgb, var(--color-accent) 32%, var(--color-surface));
+  fill: color-mix(in srgb, var(--color-accent) 36%, var(--color-surface));
 }
 
 .square {
@@ -35,7 +35,8 @@
 
 .denseDrawing .target {
   fill: var(--color-highlight);
-  stroke-width: 3px;
+  stroke-width: 5px;
+  stroke-linejoin: round;
   stroke-dasharray: none;
   vector-effect: non-scaling-stroke;
 }

@@ -1,0 +1,28 @@
+.landscape {
+  fill: none;
+}
+
+.river {
+  stroke: var(--color-route);
+  stroke-opacity: 0.2;
+  stroke-width: 0.22;
+}
+
+.roadCasing {
+  stroke: var(--color-text-secondary);
+  stroke-opacity: 0.22;
+  stroke-width: 0.06;
+}
+
+.road {
+  stroke: var(--color-surface);
+  stroke-opacity: 0.28;
+  stroke-width: 0.06;
+}
+
+.contour {
+  stroke: var(--color-text-secondary);
+  stroke-opacity: 0.25;
+  stroke-width: 1px;
+  vector-effect: non-scaling-stroke;
+}
