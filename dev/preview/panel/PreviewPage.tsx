@@ -9,6 +9,7 @@ import InboxSection from './sections/InboxSection';
 import PermissionsSection from './sections/PermissionsSection';
 import PlaybackSection from './sections/PlaybackSection';
 import SignInSection from './sections/SignInSection';
+import WatchSection from './sections/WatchSection';
 import { useFramedPhone } from './useFramedPhone';
 
 export default function PreviewPage(): ReactElement {
@@ -43,6 +44,7 @@ export default function PreviewPage(): ReactElement {
               <DeviceSection phone={phone} />
               <PermissionsSection phone={phone} />
               <DisplaySection phone={phone} />
+              <WatchSection phone={phone} />
             </div>
           </div>
         )}
