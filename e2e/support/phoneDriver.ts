@@ -16,8 +16,8 @@ import type { PhoneSettings } from '../../dev/preview/phone/settings';
 import { PREVIEW_PATH, type DevApiClient } from '../../dev/stack/devApi';
 import { MapDriver } from './mapDriver';
 
-/** The simulated time after which playback lets the app's promises settle. */
-const PLAYBACK_STEP_MS = 1000;
+/** The simulated time after which playback lets the app render. */
+const PLAYBACK_STEP_MS = 120_000;
 
 export class PhoneDriver {
   readonly map: MapDriver;
@@ -103,7 +103,7 @@ export class PhoneDriver {
         playback.play();
         while (playback.isDelivering) {
           playback.advanceTime(stepMs);
-          await scheduler.yield();
+          await new Promise(resolve => setTimeout(resolve));
         }
       },
       { trackPoints: points, stepMs: PLAYBACK_STEP_MS }
