@@ -37,7 +37,9 @@ export default function MapboxMapView({
 
   useEffect(() => {
     gesturePositionRef.current = null;
-  }, [camera]);
+    // Mapbox reports no move that precedes the mounting of its native view.
+    setVisibleCamera(camera);
+  }, [camera, setVisibleCamera]);
 
   useEffect(() => {
     onBaseMapChange(baseMap.isAvailable);

@@ -194,6 +194,15 @@ describe('camera', () => {
     expect(onViewportChange.mock.calls).toMatchObject([[{ zoom: 9 }]]);
   });
 
+  it('reports the viewport of a new camera without an event from Mapbox', async () => {
+    const { onViewportChange, updateProps } = await renderMap();
+
+    updateProps({ camera: { ...CAMERA, zoom: 9 } });
+    act(() => jest.advanceTimersByTime(CAMERA_UPDATE_INTERVAL_MS));
+
+    expect(onViewportChange.mock.lastCall).toMatchObject([{ zoom: 9 }]);
+  });
+
   it('moves to a new camera object with equal values', async () => {
     const { setCamera, updateProps } = await renderMap();
 
