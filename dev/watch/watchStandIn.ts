@@ -140,7 +140,8 @@ export class WatchStandIn {
           hr,
         });
       },
-      () => void this.enterState('paused', 0)
+      // An emitted failure is that of the phone's receiver.
+      () => undefined
     );
   }
 

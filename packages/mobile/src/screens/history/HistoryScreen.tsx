@@ -19,7 +19,7 @@ import {
   selectVisibleRideList,
 } from '../../store/selectors/history';
 import { filterHistory, loadNextHistoryPage } from '../../store/thunks/history';
-import { syncWithServer } from '../../store/thunks/refresh';
+import { retryAndSync } from '../../store/thunks/refresh';
 
 export default function HistoryScreen({
   navigation,
@@ -29,7 +29,7 @@ export default function HistoryScreen({
   const items = useAppSelector(selectHistoryItems);
   const { data, errorCode, source } = useAppSelector(selectVisibleRideList);
   const refresh = useAsyncAction();
-  const refreshRides = (): Promise<void> => refresh.runThunk(syncWithServer());
+  const refreshRides = (): Promise<void> => refresh.runThunk(retryAndSync());
   const loadNextPage = (): Promise<void> => dispatch(loadNextHistoryPage());
 
   useEffect(() => {

@@ -2,7 +2,7 @@
 
 import { selectFormats, selectLocale } from '../selectors/settings';
 import { deviceChanged } from '../slices/device';
-import { syncWithServer } from '../thunks/refresh';
+import { retryAndSync } from '../thunks/refresh';
 import type { EffectContext } from '../types';
 import { observeState } from './observeState';
 
@@ -57,14 +57,14 @@ export function startDeviceEffects(context: EffectContext): void {
     const wasOnline = getState().device.isOnline;
     dispatch(deviceChanged({ isOnline }));
     if (isOnline && !wasOnline) {
-      void dispatch(syncWithServer());
+      void dispatch(retryAndSync());
     }
   });
   services.appLifecycle.onChange(isForeground => {
     dispatch(deviceChanged({ isForeground }));
     if (isForeground) {
       readSystemSettings(context);
-      void dispatch(syncWithServer());
+      void dispatch(retryAndSync());
     }
   });
 }

@@ -5,7 +5,7 @@ import { selectNextUpload } from '../selectors/uploads';
 import { syncAccount } from '../thunks/account';
 import { syncPlatformsOnStart } from '../thunks/connections';
 import { handlePushMessage } from '../thunks/imports';
-import { syncWithServer } from '../thunks/refresh';
+import { retryAndSync, syncWithServer } from '../thunks/refresh';
 import { endSession } from '../thunks/signOut';
 import { refreshTiles } from '../thunks/tiles';
 import { uploadRide } from '../thunks/uploads';
@@ -15,13 +15,16 @@ import { runWhile } from './observeState';
 export const SYNC_RETRY_DELAY_MS = 60_000;
 
 export function startSessionEffects(context: EffectContext): void {
-  const { dispatch } = context;
+  const { dispatch, getState } = context;
   const { clock, diagnosticLog, http, pushChannel } = context.services;
   http.setUnauthorizedListener(() => void dispatch(endSession('revoked')));
   pushChannel.onMessage(message => dispatch(handlePushMessage(message)));
 
   runWhile(context, selectIsSessionOpen, () => {
-    void dispatch(syncWithServer());
+    // The watch can start the app in the background, where the backoff holds.
+    void dispatch(
+      getState().device.isForeground ? retryAndSync() : syncWithServer()
+    );
     dispatch(syncPlatformsOnStart()).catch(() =>
       diagnosticLog.addEntry('platform sync on start failed')
     );

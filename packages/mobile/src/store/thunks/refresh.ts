@@ -26,14 +26,21 @@ export function refreshImportedData(): AsyncAppThunk {
   };
 }
 
-/** Sends what is waiting on the device, then reloads all server data. */
+/** Sends unsent settings and deletions, then reloads all server data. */
 export function syncWithServer(): AsyncAppThunk {
   return async (dispatch, getState) => {
     if (selectIsSessionOpen(getState())) {
-      dispatch(retryDelaysCleared());
       void dispatch(syncAccount());
       await dispatch(confirmDeletions());
       await dispatch(refreshImportedData());
     }
+  };
+}
+
+/** Also retries unsent rides without waiting for their backoff. */
+export function retryAndSync(): AsyncAppThunk {
+  return dispatch => {
+    dispatch(retryDelaysCleared());
+    return dispatch(syncWithServer());
   };
 }
