@@ -39,6 +39,8 @@ export class Account {
   grant: Grant | null = null;
   /** Strava answers this many further refreshes and revocations with 503. */
   tokenFailureCount = 0;
+  /** Strava's token responses may or may not include `scope`. */
+  hasScopeInTokenResponse = true;
 
   constructor(readonly name: string) {}
 

@@ -24,7 +24,7 @@ export function createTokenRouter(registry: AccountRegistry): Router {
       refresh_token: grant.refreshToken,
       expires_at: expiresAtS,
       expires_in: TOKEN_LIFETIME_S,
-      scope: scopes.join(' '),
+      scope: account.hasScopeInTokenResponse ? scopes.join(' ') : undefined,
     };
   }
 

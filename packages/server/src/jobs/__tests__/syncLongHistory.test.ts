@@ -1,6 +1,5 @@
 // Syncs that span several pages, batches and rate-limit windows.
 
-import type { Platform } from '@quadrello/shared';
 import { expect, it, vi } from 'vitest';
 import { runDueJobs } from '../../__tests__/support/jobs';
 import {

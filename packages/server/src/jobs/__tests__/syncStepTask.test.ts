@@ -2,10 +2,7 @@
 
 import { expect, it, vi } from 'vitest';
 import { createRiderWithHistory } from '../../__tests__/support/platformRider';
-import {
-  buildActivity,
-  setUpPlatformServer,
-} from '../../__tests__/support/platforms';
+import { setUpPlatformServer } from '../../__tests__/support/platforms';
 import { runTransaction } from '../../db/client';
 import { lockUser, updateUser } from '../../services/account/users';
 import { BATCH_SIZE } from '../../services/sync/itemBatch';

@@ -191,6 +191,22 @@ describe('a deselected scope', () => {
   });
 });
 
+describe('a token response without scope', () => {
+  it.each([
+    [200, 'every scope', ''],
+    [422, 'fewer scopes', 'read_all'],
+  ])(
+    'gives %i when the callback lists %s',
+    async (status, _, deselectedScope) => {
+      const rider = await createPlatformRider(server, 'strava');
+      rider.account.hasScopeInTokenResponse = false;
+      const completion = await rider.authorize({ deselectedScope });
+
+      await completeStrava(rider, completion).expect(status);
+    }
+  );
+});
+
 describe.each(['accessToken', 'refreshToken'] as const)('%s', tokenName => {
   it('is not stored in plain text', async () => {
     const rider = await createPlatformRider(server, 'strava');

@@ -1,6 +1,10 @@
 // Sends HTTP requests to a platform and maps their failures to PlatformError.
 
-import { PlatformError, type PlatformErrorCode } from './platformError';
+import {
+  PlatformError,
+  PlatformRateLimitError,
+  type PlatformErrorCode,
+} from './platformError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -43,4 +47,20 @@ export function checkStatus(
       `${path} returned status ${status}`
     );
   }
+}
+
+/** Returns the body of an API resource. `getResetTime` reads a 429's headers. */
+export async function fetchResource(
+  url: string,
+  accessToken: string,
+  getResetTime: (headers: Headers) => Date
+): Promise<Buffer> {
+  const response = await sendRequest(url, {
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });
+  if (response.status === 429) {
+    throw new PlatformRateLimitError(getResetTime(response.headers));
+  }
+  checkStatus(response, { 401: 'unauthorized', 404: 'not_found' });
+  return response.body;
 }

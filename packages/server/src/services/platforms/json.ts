@@ -11,7 +11,6 @@ export const externalIdSchema = z
 
 // The fallbacks keep one malformed field from rejecting a whole page or track.
 export const nameSchema = z.string().catch('').transform(cleanTitle);
-export const nullableTextSchema = z.string().nullable().catch(null);
 export const flagSchema = z.boolean().catch(false);
 export const measurementSchema = z.number().catch(NaN);
 export const startTimeSchema = z.iso

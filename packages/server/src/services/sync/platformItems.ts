@@ -14,7 +14,10 @@ import type { ListedItem } from '../platforms/provider';
 /** Names the activities, or the routes, of one connection. */
 export type ItemListKey = Pick<PlatformItemRow, 'connectionId' | 'kind'>;
 
-interface Listing extends Pick<PlatformItemRow, 'kind' | 'listedByJobId'> {
+export interface Listing extends Pick<
+  PlatformItemRow,
+  'kind' | 'listedByJobId'
+> {
   items: ListedItem[];
 }
 

@@ -10,9 +10,9 @@ import {
   normalizeTimeMs,
 } from '../../activityFiles/pointFields';
 import { prepareRoute } from '../../plannedRoutes/prepareRoute';
-import { checkStatus, sendRequest } from '../http';
+import { fetchResource } from '../http';
 import { parseJson } from '../json';
-import { PlatformRateLimitError } from '../platformError';
+import { toRouteItem } from '../listedRoute';
 import type { ListedItem, PlatformAccess, PlatformProvider } from '../provider';
 import { toRouteCues } from './cues';
 import { createRideWithGpsOAuth } from './oauth';
@@ -21,7 +21,6 @@ import {
   routeSchema,
   tripPageSchema,
   tripSchema,
-  type routeSummarySchema,
   type tripSummarySchema,
 } from './schemas';
 
@@ -55,34 +54,15 @@ function toActivityItem(trip: TripSummary): ListedItem {
   };
 }
 
-function toRouteItem(route: z.infer<typeof routeSummarySchema>): ListedItem {
-  return {
-    externalId: route.id,
-    name: route.name,
-    startedAt: null,
-    version: route.updated_at,
-    skipReason: null,
-  };
-}
-
 export function createRideWithGpsProvider(
   config: RideWithGpsConfig,
   { clock }: Pick<AppContext, 'clock'>
 ): PlatformProvider {
-  async function getResource(
-    { accessToken }: PlatformAccess,
-    path: string
-  ): Promise<Buffer> {
-    const response = await sendRequest(`${config.url}/api/v1${path}`, {
-      headers: { Authorization: `Bearer ${accessToken}` },
-    });
-    if (response.status === 429) {
-      throw new PlatformRateLimitError(
-        getResetTime(response.headers, clock.now())
-      );
-    }
-    checkStatus(response, { 401: 'unauthorized', 404: 'not_found' });
-    return response.body;
+  function getResource(access: PlatformAccess, path: string): Promise<Buffer> {
+    const url = `${config.url}/api/v1${path}`;
+    return fetchResource(url, access.accessToken, headers =>
+      getResetTime(headers, clock.now())
+    );
   }
 
   return {

@@ -6,9 +6,9 @@ import {
   flagSchema,
   measurementSchema,
   nameSchema,
-  nullableTextSchema,
   startTimeSchema,
 } from '../json';
+import { listedRouteSchema } from '../listedRoute';
 
 export const grantSchema = z.object({
   access_token: z.string(),
@@ -36,15 +36,8 @@ export const tripPageSchema = pageSchema.extend({
   trips: z.array(tripSummarySchema),
 });
 
-export const routeSummarySchema = z.object({
-  id: externalIdSchema,
-  name: nameSchema,
-  updated_at: nullableTextSchema,
-  archived: flagSchema,
-});
-
 export const routePageSchema = pageSchema.extend({
-  routes: z.array(routeSummarySchema),
+  routes: z.array(listedRouteSchema.extend({ archived: flagSchema })),
 });
 
 /** x is the longitude and y the latitude. */

@@ -9,18 +9,14 @@ import {
   normalizeTimeMs,
 } from '../../activityFiles/pointFields';
 import { classifyActivityType } from '../../activityFiles/activityTypes';
-import { checkStatus, sendRequest } from '../http';
+import { fetchResource } from '../http';
 import { parseJson } from '../json';
-import { isPlatformError, PlatformRateLimitError } from '../platformError';
+import { listedRouteSchema, toRouteItem } from '../listedRoute';
+import { isPlatformError } from '../platformError';
 import type { ListedItem, PlatformAccess, PlatformProvider } from '../provider';
 import { createStravaOAuth } from './oauth';
 import { getResetTime } from './rateLimit';
-import {
-  activitySchema,
-  ownedActivitySchema,
-  routeSchema,
-  streamsSchema,
-} from './schemas';
+import { activitySchema, ownedActivitySchema, streamsSchema } from './schemas';
 
 const PAGE_SIZE = 200;
 
@@ -58,34 +54,15 @@ function toActivityItem(activity: StravaActivity): ListedItem {
   };
 }
 
-function toRouteItem(route: z.infer<typeof routeSchema>): ListedItem {
-  return {
-    externalId: route.id,
-    name: route.name,
-    startedAt: null,
-    version: route.updated_at,
-    skipReason: null,
-  };
-}
-
 export function createStravaProvider(
   config: StravaConfig,
   { clock, parserPool }: Pick<AppContext, 'clock' | 'parserPool'>
 ): StravaProvider {
-  async function getResource(
-    { accessToken }: PlatformAccess,
-    path: string
-  ): Promise<Buffer> {
-    const response = await sendRequest(`${config.apiUrl}${path}`, {
-      headers: { Authorization: `Bearer ${accessToken}` },
-    });
-    if (response.status === 429) {
-      throw new PlatformRateLimitError(
-        getResetTime(response.headers, clock.now())
-      );
-    }
-    checkStatus(response, { 401: 'unauthorized', 404: 'not_found' });
-    return response.body;
+  function getResource(access: PlatformAccess, path: string): Promise<Buffer> {
+    const url = `${config.apiUrl}${path}`;
+    return fetchResource(url, access.accessToken, headers =>
+      getResetTime(headers, clock.now())
+    );
   }
 
   return {
@@ -106,7 +83,7 @@ export function createStravaProvider(
         access,
         `/athletes/${access.accountId}/routes?page=${pageNumber}&per_page=${PAGE_SIZE}`
       );
-      const items = parseJson(body, routeSchema.array()).map(toRouteItem);
+      const items = parseJson(body, listedRouteSchema.array()).map(toRouteItem);
       return { items, isLastPage: items.length === 0 };
     },
 

@@ -6,7 +6,6 @@ import {
   flagSchema,
   measurementSchema,
   nameSchema,
-  nullableTextSchema,
   startTimeSchema,
 } from '../json';
 
@@ -49,12 +48,6 @@ export const streamsSchema = z.object({
   /** Seconds since the activity's start_date. */
   time: numberStreamSchema.default({ data: [] }),
   heartrate: numberStreamSchema.default({ data: [] }),
-});
-
-export const routeSchema = z.object({
-  id: externalIdSchema,
-  name: nameSchema,
-  updated_at: nullableTextSchema,
 });
 
 export const eventSchema = z.object({
