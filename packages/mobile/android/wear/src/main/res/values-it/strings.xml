@@ -20,7 +20,7 @@
     <string name="location_title">Serve la posizione</string>
     <string name="location_denied">Quadrello ha bisogno della posizione esatta per conquistare tessere e la legge solo mentre registri. Consentila nelle Impostazioni.</string>
     <string name="location_off">La posizione è disattivata su questo orologio. Attivala per registrare.</string>
-    <string name="ride_channel">Giro in corso</string>
+    <string name="ride_channel">Uscita in corso</string>
     <string name="recording">Registrazione</string>
     <string name="paused">In pausa</string>
     <string name="gps_waiting">In attesa del GPS</string>
@@ -28,22 +28,22 @@
     <string name="pause">Pausa</string>
     <string name="resume">Riprendi</string>
     <string name="stop">Termina</string>
-    <string name="stop_question">Terminare il giro?</string>
+    <string name="stop_question">Terminare l’uscita?</string>
     <string name="save">Salva</string>
     <string name="discard">Scarta</string>
-    <string name="discard_question">Scartare il giro?</string>
+    <string name="discard_question">Scartare l’uscita?</string>
     <string name="delete">Elimina</string>
-    <string name="delete_question">Eliminare il giro?</string>
+    <string name="delete_question">Eliminare l’uscita?</string>
     <string name="not_saved">Non salvato</string>
-    <string name="ride_too_short">Questo giro era troppo breve per essere salvato.</string>
-    <string name="ride_recovered">La registrazione si è interrotta. Il tuo giro è al sicuro: riprendilo o terminalo.</string>
+    <string name="ride_too_short">Questa uscita era troppo breve per essere salvata.</string>
+    <string name="ride_recovered">La registrazione si è interrotta. La tua uscita è al sicuro: riprendila o terminala.</string>
     <string name="storage_error">L’orologio non ha potuto salvare i dati. Libera spazio e riprova.</string>
     <string name="uploads">Caricamenti</string>
-    <string name="uploads_done">Tutti i giri sono stati caricati.</string>
-    <string name="upload_pending">Verrà caricato appena c’è connessione.</string>
-    <string name="upload_conflict">Questo giro appartiene a un altro account.</string>
-    <string name="upload_too_large">Questo giro è troppo grande per essere caricato.</string>
-    <string name="upload_invalid">La traccia di questo giro non è stata accettata.</string>
+    <string name="uploads_done">Tutte le uscite sono state caricate.</string>
+    <string name="upload_pending">Verrà caricata appena c’è connessione.</string>
+    <string name="upload_conflict">Questa uscita appartiene a un altro account.</string>
+    <string name="upload_too_large">Questa uscita è troppo grande per essere caricata.</string>
+    <string name="upload_invalid">La traccia di questa uscita non è stata accettata.</string>
     <string name="head_to_route">Raggiungi il percorso</string>
     <string name="off_route">Fuori percorso</string>
     <string name="to_finish">All’arrivo</string>
@@ -85,8 +85,8 @@
         <item quantity="other">%1$d nuove tessere</item>
     </plurals>
     <plurals name="unsent_ride_count">
-        <item quantity="one">%1$d giro da caricare</item>
-        <item quantity="many">%1$d di giri da caricare</item>
-        <item quantity="other">%1$d giri da caricare</item>
+        <item quantity="one">%1$d uscita da caricare</item>
+        <item quantity="many">%1$d di uscite da caricare</item>
+        <item quantity="other">%1$d uscite da caricare</item>
     </plurals>
 </resources>

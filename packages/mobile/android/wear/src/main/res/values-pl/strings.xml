@@ -20,7 +20,7 @@
     <string name="location_title">Potrzebna lokalizacja</string>
     <string name="location_denied">Quadrello potrzebuje dokładnej lokalizacji, aby zdobywać kafelki, i odczytuje ją tylko podczas nagrywania. Zezwól na to w Ustawieniach.</string>
     <string name="location_off">Lokalizacja w zegarku jest wyłączona. Włącz ją, aby nagrywać.</string>
-    <string name="ride_channel">Bieżąca jazda</string>
+    <string name="ride_channel">Bieżący przejazd</string>
     <string name="recording">Nagrywanie</string>
     <string name="paused">Wstrzymano</string>
     <string name="gps_waiting">Szukanie GPS</string>
@@ -28,22 +28,22 @@
     <string name="pause">Pauza</string>
     <string name="resume">Wznów</string>
     <string name="stop">Zakończ</string>
-    <string name="stop_question">Zakończyć jazdę?</string>
+    <string name="stop_question">Zakończyć przejazd?</string>
     <string name="save">Zapisz</string>
     <string name="discard">Odrzuć</string>
-    <string name="discard_question">Odrzucić jazdę?</string>
+    <string name="discard_question">Odrzucić przejazd?</string>
     <string name="delete">Usuń</string>
-    <string name="delete_question">Usunąć jazdę?</string>
+    <string name="delete_question">Usunąć przejazd?</string>
     <string name="not_saved">Nie zapisano</string>
-    <string name="ride_too_short">Ta jazda była za krótka, aby ją zapisać.</string>
-    <string name="ride_recovered">Nagrywanie zostało przerwane. Dotychczasowa jazda jest zachowana: wznów ją lub zakończ.</string>
+    <string name="ride_too_short">Ten przejazd był za krótki, aby go zapisać.</string>
+    <string name="ride_recovered">Nagrywanie zostało przerwane. Dotychczasowy przejazd jest zachowany: wznów go lub zakończ.</string>
     <string name="storage_error">Zegarek nie mógł zapisać danych. Zwolnij miejsce i spróbuj ponownie.</string>
     <string name="uploads">Wysyłanie</string>
-    <string name="uploads_done">Wszystkie jazdy zostały wysłane.</string>
-    <string name="upload_pending">Zostanie wysłana, gdy będzie połączenie.</string>
-    <string name="upload_conflict">Ta jazda należy do innego konta.</string>
-    <string name="upload_too_large">Ta jazda jest za duża, aby ją wysłać.</string>
-    <string name="upload_invalid">Ślad tej jazdy nie został przyjęty.</string>
+    <string name="uploads_done">Wszystkie przejazdy zostały wysłane.</string>
+    <string name="upload_pending">Zostanie wysłany, gdy będzie połączenie.</string>
+    <string name="upload_conflict">Ten przejazd należy do innego konta.</string>
+    <string name="upload_too_large">Ten przejazd jest za duży, aby go wysłać.</string>
+    <string name="upload_invalid">Ślad tego przejazdu nie został przyjęty.</string>
     <string name="head_to_route">Jedź do trasy</string>
     <string name="off_route">Poza trasą</string>
     <string name="to_finish">Do mety</string>
@@ -86,9 +86,9 @@
         <item quantity="other">%1$d nowego kafelka</item>
     </plurals>
     <plurals name="unsent_ride_count">
-        <item quantity="one">%1$d jazda do wysłania</item>
-        <item quantity="few">%1$d jazdy do wysłania</item>
-        <item quantity="many">%1$d jazd do wysłania</item>
-        <item quantity="other">%1$d jazdy do wysłania</item>
+        <item quantity="one">%1$d przejazd do wysłania</item>
+        <item quantity="few">%1$d przejazdy do wysłania</item>
+        <item quantity="many">%1$d przejazdów do wysłania</item>
+        <item quantity="other">%1$d przejazdu do wysłania</item>
     </plurals>
 </resources>
