@@ -1,7 +1,6 @@
 // Production entry: reads the environment, starts the server, and stops it
 // gracefully on SIGINT or SIGTERM.
 
-import { once } from 'node:events';
 import dotenv from 'dotenv';
 import { parseConfig, type Config } from './config/config';
 import { startServer } from './startServer';
@@ -24,5 +23,8 @@ process.on('uncaughtException', error => {
   process.exit(1);
 });
 
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+// The listeners stay, because npm forwards a signal that has already arrived.
+await new Promise(resolve => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+});
 await server.stop();

@@ -59,8 +59,12 @@ export function parseConfig(environment: Environment): Config {
   const nonEmptyVariables = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value)
   );
-  const { data: variables, error } =
-    environmentSchema.safeParse(nonEmptyVariables);
+  const { data: variables, error } = environmentSchema.safeParse(
+    nonEmptyVariables,
+    {
+      error: issue => (issue.input === undefined ? 'must be set' : undefined),
+    }
+  );
   if (error) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
   }

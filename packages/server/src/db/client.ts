@@ -11,6 +11,8 @@ export type Queryable = Database | Transaction;
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
+// Releases the locks of a process whose host has disappeared.
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
@@ -18,6 +20,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   const logConnectionError = (error: Error): void => {

@@ -6,13 +6,6 @@ import { WEBSITE_PATHS } from '@quadrello/shared';
 import express, { Router, type RequestHandler } from 'express';
 import type { AppContext } from '../context';
 
-const PAGE_PATHS = [
-  '/',
-  '/login',
-  '/account-deleted',
-  ...Object.values(WEBSITE_PATHS),
-];
-
 export function createWebsiteRouter({ websiteDirectory }: AppContext): Router {
   const sendIndexPage =
     (status: number): RequestHandler =>
@@ -23,7 +16,7 @@ export function createWebsiteRouter({ websiteDirectory }: AppContext): Router {
     };
   const router = Router();
 
-  for (const pagePath of PAGE_PATHS) {
+  for (const pagePath of Object.values(WEBSITE_PATHS)) {
     router.get(pagePath, sendIndexPage(200));
   }
   // The names of these files contain a hash of their content.

@@ -1,7 +1,7 @@
-// Tiles and scores. All three tables are derived from the user's recordings.
+// Tiles and scores, which saveRideGroups derives from the user's recordings.
+// Their ride ids have no foreign key: its check per tile dominates an import.
 
 import {
-  foreignKey,
   index,
   integer,
   pgTable,
@@ -10,7 +10,6 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bytea, dateTime } from '../columns';
-import { rides } from './rides';
 import { userIdColumn } from './users';
 
 /** Every tile that each ride crosses. */
@@ -35,10 +34,6 @@ export const rideTiles = pgTable(
         table.rideId,
       ],
     }),
-    foreignKey({
-      columns: [table.userId, table.rideId],
-      foreignColumns: [rides.userId, rides.id],
-    }).onDelete('cascade'),
     index().on(table.userId, table.rideId),
   ]
 );
@@ -55,10 +50,6 @@ export const tiles = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.x, table.y] }),
-    foreignKey({
-      columns: [table.userId, table.firstRideId],
-      foreignColumns: [rides.userId, rides.id],
-    }).onDelete('cascade'),
     index().on(table.userId, table.firstRideId),
     index().on(table.userId, table.claimedAt),
   ]

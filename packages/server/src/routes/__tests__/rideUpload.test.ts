@@ -1,6 +1,5 @@
 // Tests POST /rides: computed figures, idempotency, heart rate and bad input.
 
-import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { MAX_RIDE_JSON_BYTES, MAX_RIDE_POINT_COUNT } from '@quadrello/shared';
 import { beforeEach, describe, expect, it } from 'vitest';

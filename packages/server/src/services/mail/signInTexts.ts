@@ -82,14 +82,14 @@ export const SIGN_IN_TEXTS: Record<Locale, SignInTexts> = {
       'Non hai richiesto questa e-mail? Puoi ignorarla. Nessuno può accedere senza il link.',
   },
   pt: {
-    subject: 'O seu link de acesso ao Quadrello',
-    heading: 'A sua próxima quadrícula está à espera',
-    instruction: 'Abra este link no dispositivo em que quer iniciar sessão.',
+    subject: 'O teu link de acesso ao Quadrello',
+    heading: 'A tua próxima quadrícula espera por ti',
+    instruction: 'Abre este link no dispositivo em que queres iniciar sessão.',
     button: 'Iniciar sessão no Quadrello',
     validity: `O link funciona uma única vez e é válido por ${MINUTES} minutos.`,
-    linkFallback: 'O botão não funciona? Copie este link para o navegador:',
+    linkFallback: 'O botão não funciona? Copia este link para o navegador:',
     unrequestedNotice:
-      'Não pediu este e-mail? Pode ignorá-lo. Ninguém consegue iniciar sessão sem o link.',
+      'Não pediste este e-mail? Podes ignorá-lo. Ninguém consegue iniciar sessão sem o link.',
   },
   pl: {
     subject: 'Twój link do logowania w Quadrello',
@@ -103,14 +103,14 @@ export const SIGN_IN_TEXTS: Record<Locale, SignInTexts> = {
       'To nie Twoja prośba? Możesz zignorować tę wiadomość. Bez linku nikt się nie zaloguje.',
   },
   cs: {
-    subject: 'Váš přihlašovací odkaz do aplikace Quadrello',
+    subject: 'Tvůj přihlašovací odkaz do aplikace Quadrello',
     heading: 'Další dlaždice už čeká',
     instruction:
-      'Otevřete tento odkaz na zařízení, na kterém se chcete přihlásit.',
+      'Otevři tento odkaz na zařízení, na kterém se chceš přihlásit.',
     button: 'Přihlásit se do Quadrella',
     validity: `Odkaz lze použít jednou a platí ${MINUTES} minut.`,
-    linkFallback: 'Tlačítko nefunguje? Zkopírujte tento odkaz do prohlížeče:',
+    linkFallback: 'Tlačítko nefunguje? Zkopíruj tento odkaz do prohlížeče:',
     unrequestedNotice:
-      'O tento e-mail jste nežádali? Můžete ho ignorovat. Bez odkazu se nikdo nepřihlásí.',
+      'Tento e-mail nečekáš? Můžeš ho ignorovat. Bez odkazu se nikdo nepřihlásí.',
   },
 };

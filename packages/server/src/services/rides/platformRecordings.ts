@@ -87,15 +87,3 @@ export async function findKnownExternalIds(
   const rows = await storedIds.union(deletedIds);
   return new Set(rows.flatMap(({ externalId }) => externalId ?? []));
 }
-
-export async function listStoredExternalIds(
-  queryable: Queryable,
-  userId: string,
-  platform: Platform
-): Promise<string[]> {
-  const rows = await queryable
-    .selectDistinct({ externalId: recordings.externalId })
-    .from(recordings)
-    .where(and(eq(recordings.userId, userId), isSyncedFrom(platform)));
-  return rows.flatMap(({ externalId }) => externalId ?? []);
-}

@@ -9,6 +9,7 @@ import {
   summarizeTrack,
   type Platform,
   type RecordingSource,
+  type TrackPoint,
   type TrackSegment,
   type TrackSummary,
 } from '@quadrello/shared';
@@ -38,6 +39,19 @@ export interface PreparedRecording extends Recording {
   encodedTrack: Uint8Array;
 }
 
+// Simplification takes quadratic time on a track that keeps jumping.
+const MAX_THUMBNAIL_SAMPLE_COUNT = 2000;
+
+function sampleThumbnailPoints(
+  segments: readonly TrackSegment[]
+): TrackPoint[] {
+  const points = segments.flat();
+  const stride = Math.ceil(points.length / MAX_THUMBNAIL_SAMPLE_COUNT);
+  return points.filter(
+    (_point, index) => index % stride === 0 || index === points.length - 1
+  );
+}
+
 /** Returns null when the filtered `segments` are too short for a ride. */
 export function computeTrackFigures(
   segments: readonly TrackSegment[]
@@ -46,7 +60,10 @@ export function computeTrackFigures(
   if (!summary) {
     return null;
   }
-  const polyline = encodeThumbnailPolyline(segments.flat(), summary.distanceM);
+  const polyline = encodeThumbnailPolyline(
+    sampleThumbnailPoints(segments),
+    summary.distanceM
+  );
   return { ...summary, polyline };
 }
 

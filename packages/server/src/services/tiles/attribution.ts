@@ -12,7 +12,7 @@ import { getClaimedTiles, updateScore } from './scores';
 interface Assignment extends Record<string, unknown> {
   x: number;
   y: number;
-  /** Null when the tile was unclaimed, or its ride has been deleted. */
+  /** Null when the tile was unclaimed or has been released. */
   previousRideId: string | null;
   /** Null when no ride crosses the tile. */
   rideId: string | null;

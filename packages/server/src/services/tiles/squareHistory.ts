@@ -1,7 +1,7 @@
 // Finds when each square size was first reached. Recomputing the largest square
 // for each of thousands of days would take seconds, so this goes size by size.
 
-import { getTileX, GRID_SIZE, type TileId } from '@quadrello/shared';
+import { getTileX, GRID_SIZE } from '@quadrello/shared';
 
 /** All full squares of one size. Both arrays have one entry per square. */
 export interface FullSquares {
@@ -16,21 +16,21 @@ function findLargerSquares({
   originIds,
   dayIndices,
 }: FullSquares): FullSquares {
-  const startsPair = (index: number, tileId: TileId): boolean =>
-    originIds[index] === tileId && originIds[index + 1] === tileId + 1;
   const largerOriginIds = new Int32Array(originIds.length);
   const largerDayIndices = new Int32Array(originIds.length);
   let squareCount = 0;
   let southIndex = 0;
 
-  originIds.forEach((originId, index) => {
+  for (let index = 0; index < originIds.length; index++) {
+    const originId = originIds[index];
     const southId = originId + GRID_SIZE;
     while (originIds[southIndex] < southId) {
       southIndex++;
     }
     if (
-      startsPair(index, originId) &&
-      startsPair(southIndex, southId) &&
+      originIds[index + 1] === originId + 1 &&
+      originIds[southIndex] === southId &&
+      originIds[southIndex + 1] === southId + 1 &&
       getTileX(originId) < GRID_SIZE - 1
     ) {
       largerOriginIds[squareCount] = originId;
@@ -42,7 +42,7 @@ function findLargerSquares({
       );
       squareCount++;
     }
-  });
+  }
   return {
     originIds: largerOriginIds.subarray(0, squareCount),
     dayIndices: largerDayIndices.subarray(0, squareCount),

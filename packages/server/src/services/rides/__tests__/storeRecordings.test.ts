@@ -18,7 +18,6 @@ import { runTransaction } from '../../../db/client';
 import {
   countRemovableRides,
   findKnownExternalIds,
-  listStoredExternalIds,
   removePlatformRecordings,
 } from '../platformRecordings';
 import { prepareRecording } from '../prepareRecording';
@@ -65,6 +64,11 @@ function removeStravaRecordings(externalIds) {
   return runTransaction(server.context.database, transaction =>
     removePlatformRecordings(transaction, user.id, 'strava', externalIds)
   );
+}
+
+function findKnownStravaIds(externalIds) {
+  const { database } = server.context;
+  return findKnownExternalIds(database, user.id, 'strava', externalIds);
 }
 
 describe('storeRecordings', () => {
@@ -115,9 +119,7 @@ describe('storeRecordings', () => {
   it('stores no duplicate that brings neither a source nor a tile', async () => {
     await storeBatch(STRAVA, { ...STRAVA, externalId: '2' });
 
-    expect(
-      await listStoredExternalIds(server.context.database, user.id, 'strava')
-    ).toEqual(['1']);
+    expect(await findKnownStravaIds(['1', '2'])).toEqual(new Set(['1']));
   });
 
   it('adds the new tiles of a duplicate to the existing ride', async () => {
@@ -227,12 +229,8 @@ describe('platform recordings', () => {
       { ...RIDE_WITH_GPS, ...NEXT_DAY, externalId: '3' }
     );
 
-    expect(
-      await findKnownExternalIds(server.context.database, user.id, 'strava', [
-        '1',
-        '2',
-        '3',
-      ])
-    ).toEqual(new Set(['1', '2']));
+    expect(await findKnownStravaIds(['1', '2', '3'])).toEqual(
+      new Set(['1', '2'])
+    );
   });
 });

@@ -1,0 +1,44 @@
+// Tests the preparation of a recording.
+
+import { decodePolyline } from '@quadrello/shared';
+import { expect, it } from 'vitest';
+import { buildTrack } from '../../../__tests__/support/tracks';
+import { prepareRecording } from '../prepareRecording';
+
+function prepareFileRecording(fields) {
+  return prepareRecording(
+    { source: 'file', title: '', segments: buildTrack(), ...fields },
+    { hrUploadAllowed: false }
+  );
+}
+
+it('cuts the title to 80 characters', () => {
+  expect(prepareFileRecording({ title: 'a'.repeat(81) }).title).toHaveLength(
+    80
+  );
+});
+
+it('returns null when only inaccurate points make the track long enough', () => {
+  const [points] = buildTrack();
+  const inaccuratePoints = points
+    .slice(2)
+    .map(point => ({ ...point, accuracyM: 51 }));
+  const segments = [[...points.slice(0, 2), ...inaccuratePoints]];
+
+  expect(prepareFileRecording({ segments })).toBeNull();
+});
+
+it('bounds the thumbnail of a track that jumps between two positions', () => {
+  const [points] = buildTrack();
+  const jumpingPoints = Array.from({ length: 50_000 }, (_, index) => ({
+    timeMs: points.at(-1).timeMs + index * 1000,
+    lat: 48 + (index % 2),
+    lon: 11,
+  }));
+
+  const { polyline } = prepareFileRecording({
+    segments: [points, jumpingPoints],
+  });
+
+  expect(decodePolyline(polyline).length).toBeLessThanOrEqual(2001);
+});
