@@ -2,6 +2,7 @@
 // so streets are sampled, and samples in the same small cell become one node.
 
 import {
+  interpolatePosition,
   projectLatitude,
   projectLongitude,
   type Position,
@@ -26,9 +27,8 @@ function addStreet(graph: Graph<Position>, positions: Position[]): void {
   let previousCellId: string | null = null;
   for (const position of sampleLine(positions, SAMPLE_SPACING_M)) {
     const cellId = getCellId(position);
-    if (!graph.hasNode(cellId)) {
-      graph.addNode(cellId, position);
-    }
+    const cellPosition = graph.getNode(cellId)?.data ?? position;
+    graph.addNode(cellId, interpolatePosition(cellPosition, position, 0.5));
     if (previousCellId !== null && previousCellId !== cellId) {
       graph.addLink(previousCellId, cellId);
     }

@@ -6,7 +6,7 @@ import { aStar } from 'ngraph.path';
 import { getJunctionPosition, type Junction } from './junctions';
 import { buildStreetGraph } from './streetGraph';
 
-const SIMPLIFICATION_TOLERANCE_M = 18;
+const SIMPLIFICATION_TOLERANCE_M = 30;
 const MAX_BACKTRACK_NODE_COUNT = 20;
 const REVISIT_DISTANCE_M = 30;
 

@@ -31,6 +31,7 @@ export default defineConfig(({ mode }) => ({
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
   build: {
+    target: 'esnext',
     rolldownOptions: {
       input: PAGES.map(page => fileURLToPath(new URL(page, import.meta.url))),
     },

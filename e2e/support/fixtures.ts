@@ -11,7 +11,12 @@ import { TestInbox } from './inbox';
 import { collectPageProblems } from './pageProblems';
 import { PhoneDriver } from './phoneDriver';
 
-interface Fixtures {
+export interface TestOptions {
+  /** Whether the maps of `phone` draw their layers. */
+  isMapDrawn: boolean;
+}
+
+interface Fixtures extends TestOptions {
   stackUrls: StackUrls;
   devApi: DevApiClient;
   inbox: TestInbox;
@@ -30,6 +35,7 @@ export function createEmail(): string {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  isMapDrawn: [false, { option: true }],
   // The variable is unset only while Playwright lists the tests.
   stackUrls: JSON.parse(process.env.E2E_STACK_URLS ?? '{}'),
   baseURL: ({ stackUrls }, use) => use(stackUrls.origin),
@@ -49,7 +55,10 @@ export const test = baseTest.extend<Fixtures>({
     await seedDemoContent(rider.api, demoContent);
     await use(rider);
   },
-  phone: ({ page, devApi }, use) => use(new PhoneDriver(page, devApi)),
+  phone: ({ page, devApi, isMapDrawn }, use) =>
+    use(
+      new PhoneDriver(page, devApi, { locationAccess: 'granted', isMapDrawn })
+    ),
   pageProblems: [
     async ({ context }, use) => {
       const problems = collectPageProblems(context);

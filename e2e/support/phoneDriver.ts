@@ -24,16 +24,17 @@ export class PhoneDriver {
 
   constructor(
     readonly page: Page,
-    private readonly devApi: DevApiClient
+    private readonly devApi: DevApiClient,
+    private readonly defaultSettings: Partial<PhoneSettings>
   ) {
     this.map = new MapDriver(page);
   }
 
-  /** Starts the app signed out. Location access defaults to `granted`. */
+  /** Starts the app signed out. */
   open(settings?: Partial<PhoneSettings>, launchUrl?: string): Promise<void> {
     return this.launchApp({
       launchUrl,
-      settings: { locationAccess: 'granted', ...settings },
+      settings: { ...this.defaultSettings, ...settings },
     });
   }
 

@@ -10,16 +10,17 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { BaseMapContext } from './baseMapContext';
+import { MapOptionsContext } from './mapOptions';
 import { PreviewMap } from './previewMap';
 
 export default function PreviewMapView(props: MapViewProps): ReactElement {
-  const hasBaseMap = useContext(BaseMapContext);
+  const options = useContext(MapOptionsContext);
+  const { hasBaseMap } = options;
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<PreviewMap>(null);
   const createMap = useEffectEvent(
     (container: HTMLElement) =>
-      new PreviewMap(container, { ...props, hasBaseMap })
+      new PreviewMap(container, { ...props, ...options })
   );
   const reportBaseMap = useEffectEvent(props.onBaseMapChange);
 
@@ -30,8 +31,8 @@ export default function PreviewMapView(props: MapViewProps): ReactElement {
   }, []);
 
   useEffect(() => {
-    mapRef.current?.updateProps({ ...props, hasBaseMap });
-  }, [props, hasBaseMap]);
+    mapRef.current?.updateProps({ ...props, ...options });
+  }, [props, options]);
 
   useEffect(() => {
     reportBaseMap(hasBaseMap);

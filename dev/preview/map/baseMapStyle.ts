@@ -91,7 +91,7 @@ function buildLabelLayers(palette: Palette): LayerSpecification[] {
     {
       ...selectLayer('roadLabel'),
       type: 'symbol',
-      minzoom: 12.8,
+      minzoom: 12,
       layout: {
         'symbol-placement': 'line',
         'text-field': ['get', 'name'],

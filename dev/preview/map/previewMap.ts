@@ -8,10 +8,11 @@ import type { Position } from '@quadrello/shared';
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { buildBaseMapStyle } from './baseMapStyle';
 import { addAppLayers } from './mapStyle';
+import type { MapOptions } from './mapOptions';
 
-export interface PreviewMapProps extends MapViewProps {
-  hasBaseMap: boolean;
-}
+type PreviewMapProps = MapViewProps & MapOptions;
+
+const UNDRAWN_PIXEL_RATIO = 0.05;
 
 const mountedMaps = new Set<PreviewMap>();
 
@@ -30,7 +31,8 @@ export class PreviewMap {
   ) {
     this.map = new MapLibreMap({
       container,
-      style: buildBaseMapStyle(props.colorScheme, props.hasBaseMap),
+      style: { version: 8, sources: {}, layers: [] },
+      ...(!props.isMapDrawn && { pixelRatio: UNDRAWN_PIXEL_RATIO }),
       center: props.camera.center,
       zoom: props.camera.zoom,
       attributionControl: false,
@@ -103,10 +105,12 @@ export class PreviewMap {
 
   /** MapLibre applies only the differences from the current style. */
   private applyStyle(): void {
-    const { colorScheme, hasBaseMap, layers } = this.props;
-    this.map.setStyle(
-      addAppLayers(buildBaseMapStyle(colorScheme, hasBaseMap), layers)
-    );
+    const { colorScheme, hasBaseMap, isMapDrawn, layers } = this.props;
+    if (isMapDrawn) {
+      this.map.setStyle(
+        addAppLayers(buildBaseMapStyle(colorScheme, hasBaseMap), layers)
+      );
+    }
   }
 
   private moveCamera({ center, zoom, animationMs }: MapCamera): void {

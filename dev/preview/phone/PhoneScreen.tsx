@@ -1,7 +1,7 @@
 // The phone's display: the app under the system bars.
 
 import type { ReactElement, ReactNode } from 'react';
-import { BaseMapContext } from '../map/baseMapContext';
+import { MapOptionsContext } from '../map/mapOptions';
 import type { Phone } from './phone';
 import SystemBars from './SystemBars';
 import { usePhoneValue } from './usePhoneValue';
@@ -17,9 +17,11 @@ export default function PhoneScreen({
 }: PhoneScreenProps): ReactElement {
   const hasBaseMap = usePhoneValue(phone, () => phone.settings.hasBaseMap);
   return (
-    <BaseMapContext value={hasBaseMap}>
+    <MapOptionsContext
+      value={{ hasBaseMap, isMapDrawn: phone.settings.isMapDrawn }}
+    >
       {children}
       <SystemBars phone={phone} />
-    </BaseMapContext>
+    </MapOptionsContext>
   );
 }

@@ -34,6 +34,10 @@ emulateTextScale(phone.settings.textScale);
 
 const services = createPreviewServices(phone);
 const store = createAppStore(services);
+// The system bars follow the app's appearance setting, as StatusBar does.
+store.subscribe(() => {
+  document.body.dataset.appearance = store.getState().preferences.appearance;
+});
 createRoot(getRootElement()).render(
   <PhoneScreen phone={phone}>
     <App services={services} store={store} />

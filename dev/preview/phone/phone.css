@@ -37,6 +37,30 @@ textarea {
   outline: none;
 }
 
+/* The look of an iOS switch. The children are track, thumb and input. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    inset-inline-start: 0;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+    box-shadow: 0 2px 4px rgb(0 0 0 / 20%) !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    inset-inline-start: 20px;
+  }
+}
+
 /* react-native-safe-area-context reads the insets from this probe's padding. */
 body > div[style*='safe-area-inset-top'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
@@ -48,6 +72,14 @@ body > div[style*='safe-area-inset-top'] {
   z-index: 10000;
   color: light-dark(#12141f, #f5f6fa);
   pointer-events: none;
+}
+
+[data-appearance='light'] .system-bars {
+  color-scheme: light;
+}
+
+[data-appearance='dark'] .system-bars {
+  color-scheme: dark;
 }
 
 .status-bar {

@@ -6,6 +6,7 @@ import { ManualClock } from '../../standIns/clock';
 import { Emitter } from '../../standIns/emitter';
 import { FakePushChannel } from '../../standIns/pushChannel';
 import { Playback } from '../../tracks/playback';
+import { WatchStandIn } from '../../watch/watchStandIn';
 import type { NamedTrack } from '../../demo/content';
 import { findVisibleMap, type PreviewMap } from '../map/previewMap';
 import { encodeLaunchOptions, type LaunchOptions } from './launchOptions';
@@ -29,6 +30,7 @@ const MAX_ACCELERATED_TICK_MS = 500;
 export class Phone {
   readonly device: StandIns;
   readonly playback: Playback;
+  readonly watch: WatchStandIn;
   /** Its messages reach the app in addition to those of the real channel. */
   readonly pushChannel = new FakePushChannel();
   /** Emits after every clock tick and every change of the settings. */
@@ -57,6 +59,7 @@ export class Phone {
     };
     applySettings(this.device, this.settings);
     this.playback = new Playback(this.device.clock, this.device.location);
+    this.watch = new WatchStandIn(this.device);
     const track = storage.readState('track');
     if (track) {
       this.loadTrack(track, storage.readState('trackIndex'));

@@ -6,14 +6,14 @@ import type {
 } from '@quadrello/mobile/src/services/device';
 import { DEMO_EMAIL } from '../../stack/devApi';
 import type { StandIns } from '../../standIns';
+import { DEFAULT_MAP_OPTIONS, type MapOptions } from '../map/mapOptions';
 
-export interface PhoneSettings {
+export interface PhoneSettings extends MapOptions {
   locationAccess: LocationAccess;
   locationPromptAnswer: Exclude<LocationAccess, 'requestable'>;
   areNotificationsAllowed: boolean;
   healthAccess: HealthAccess;
   isOnline: boolean;
-  hasBaseMap: boolean;
   /** Seconds of the track that play in one real second. */
   playbackSpeed: number;
   /** The account that "Continue with Google" chooses; empty cancels. */
@@ -25,12 +25,12 @@ export interface PhoneSettings {
 }
 
 export const DEFAULT_SETTINGS: PhoneSettings = {
+  ...DEFAULT_MAP_OPTIONS,
   locationAccess: 'requestable',
   locationPromptAnswer: 'granted',
   areNotificationsAllowed: true,
   healthAccess: 'granted',
   isOnline: true,
-  hasBaseMap: true,
   playbackSpeed: 30,
   googleEmail: DEMO_EMAIL,
   languageTag: 'en-GB',

@@ -1,4 +1,4 @@
-// The phone's system language, text size and colour scheme.
+// The phone's system language and text size.
 
 import { LOCALE_NAMES, LOCALES } from '@quadrello/shared';
 import { Languages } from 'lucide-react';
@@ -21,25 +21,11 @@ const TEXT_SIZE_OPTIONS = Object.fromEntries(
   [100, 130, 160, 200].map(percent => [percent, `${percent}%`])
 );
 
-const COLOR_SCHEME_OPTIONS: Record<string, string> = {
-  '': 'As this computer',
-  light: 'Light',
-  dark: 'Dark',
-};
-
 export default function DisplaySection({
   phone,
 }: PanelSectionProps): ReactElement {
-  // A frame's preferred colour scheme is that of the page around it.
-  const pageStyle = document.documentElement.style;
   return (
     <Section title="Display" icon={Languages}>
-      <SelectField
-        label="Appearance"
-        value={pageStyle.colorScheme}
-        options={COLOR_SCHEME_OPTIONS}
-        onChange={scheme => pageStyle.setProperty('color-scheme', scheme)}
-      />
       <SelectField
         label="Language"
         value={phone.settings.languageTag}

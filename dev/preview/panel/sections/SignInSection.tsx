@@ -11,6 +11,8 @@ import type { PanelSectionProps } from './sectionProps';
 export default function SignInSection({
   phone,
 }: PanelSectionProps): ReactElement {
+  const isSignedIn = phone.storage.secrets.size > 0;
+
   async function signInDemoRider(): Promise<void> {
     const token = await devApi.createSignInToken(DEMO_EMAIL);
     phone.device.deepLinks.emitUrl(`${APP_LINKS.signIn}#token=${token}`);
@@ -18,9 +20,16 @@ export default function SignInSection({
 
   return (
     <Section title="Sign-in" icon={UserRound}>
-      <button className="primary" onClick={signInDemoRider}>
+      <button
+        className="primary"
+        disabled={isSignedIn}
+        onClick={signInDemoRider}
+      >
         Sign in as the demo rider
       </button>
+      {isSignedIn && (
+        <p className="hint">To change riders, sign out in Settings first.</p>
+      )}
       <label className="field">
         Google account
         <input
