@@ -1,12 +1,13 @@
 // Derives turns from the geometry of a route that has no cues.
 
-import {
-  getBearingDeg,
-  normalizeDegrees,
-  type Position,
-} from '../geo/position';
+import { getBearingDeg, normalizeDegrees } from '../geo/position';
 import { simplifyLine } from '../geo/simplify';
-import { getPositionAlongRoute, type RouteLine } from './routeLine';
+import {
+  findLegIndex,
+  getPositionAlongRoute,
+  type RouteLine,
+  type RoutePoint,
+} from './routeLine';
 
 export const TURN_DIRECTIONS = [
   'straight',
@@ -35,29 +36,103 @@ interface Corner {
 }
 
 const NOISE_TOLERANCE_M = 12;
+// Douglas-Peucker is quadratic and recursive on a zigzag, so its input is bounded.
+const MAX_SIMPLIFIED_POINT_COUNT = 2000;
+
+const SHORT_BASELINE_M = 15;
 const ANGLE_BASELINE_M = 30;
+const LONG_BASELINE_M = 45;
+// The ratio of the short to the long angle is 1 at a corner and 1/3 on an arc.
+const MIN_CORNER_ANGLE_RATIO = 0.6;
+
 const MIN_TURN_ANGLE_DEG = 38;
 const MAX_SLIGHT_ANGLE_DEG = 55;
 const MIN_SHARP_ANGLE_DEG = 125;
-const MIN_U_TURN_ANGLE_DEG = 165;
+const MIN_U_TURN_ANGLE_DEG = 155;
 
-function getTurnAngleDeg(
-  before: Position,
-  corner: Position,
-  after: Position
+/** Measures the change of bearing within `baselineM` on either side. */
+function getAngleDeg(
+  line: RouteLine,
+  distanceM: number,
+  baselineM: number
 ): number {
+  const before = getPositionAlongRoute(line, distanceM - baselineM);
+  const corner = getPositionAlongRoute(line, distanceM);
+  const after = getPositionAlongRoute(line, distanceM + baselineM);
   return normalizeDegrees(
     getBearingDeg(corner, after) - getBearingDeg(before, corner)
   );
 }
 
-/** Measures the change of bearing within ANGLE_BASELINE_M on either side. */
-function getLocalAngleDeg(line: RouteLine, distanceM: number): number {
-  return getTurnAngleDeg(
-    getPositionAlongRoute(line, distanceM - ANGLE_BASELINE_M),
-    getPositionAlongRoute(line, distanceM),
-    getPositionAlongRoute(line, distanceM + ANGLE_BASELINE_M)
+/** Returns the inner vertices that deviate from a straight line by more than noise. */
+function findSignificantVertices(line: RouteLine): RoutePoint[] {
+  const vertices: RoutePoint[] = [];
+  for (
+    let index = 0;
+    index < line.length - 1;
+    index += MAX_SIMPLIFIED_POINT_COUNT
+  ) {
+    const part = line.slice(index, index + MAX_SIMPLIFIED_POINT_COUNT + 1);
+    vertices.push(...simplifyLine(part, NOISE_TOLERANCE_M).slice(1));
+  }
+  return vertices.slice(0, -1);
+}
+
+function selectSharperCorner(first: Corner, second: Corner): Corner {
+  return Math.abs(second.angleDeg) > Math.abs(first.angleDeg) ? second : first;
+}
+
+/** Searches around `vertex`, because simplification can miss the exact apex. */
+function findSharpestCorner(
+  line: RouteLine,
+  vertex: RoutePoint,
+  baselineM: number
+): Corner {
+  const nearbyPoints = line.slice(
+    findLegIndex(line, vertex.distanceM - NOISE_TOLERANCE_M) + 1,
+    findLegIndex(line, vertex.distanceM + NOISE_TOLERANCE_M) + 1
   );
+  return nearbyPoints
+    .map(({ distanceM }) => ({
+      distanceM,
+      angleDeg: getAngleDeg(line, distanceM, baselineM),
+    }))
+    .reduce(selectSharperCorner);
+}
+
+/** A junction changes the bearing at one point; a bend of the road spreads it. */
+function isBend(line: RouteLine, vertex: RoutePoint): boolean {
+  const shortCorner = findSharpestCorner(line, vertex, SHORT_BASELINE_M);
+  const longAngleDeg = getAngleDeg(
+    line,
+    shortCorner.distanceM,
+    LONG_BASELINE_M
+  );
+  return (
+    Math.abs(shortCorner.angleDeg) <
+    Math.abs(longAngleDeg) * MIN_CORNER_ANGLE_RATIO
+  );
+}
+
+function isSameCorner(first: Corner, second: Corner): boolean {
+  return (
+    second.distanceM - first.distanceM < ANGLE_BASELINE_M &&
+    Math.sign(first.angleDeg) === Math.sign(second.angleDeg)
+  );
+}
+
+/** Keeps the sharpest of the candidates that describe one corner. */
+function mergeCorners(candidates: Corner[]): Corner[] {
+  const corners: Corner[] = [];
+  for (const candidate of candidates) {
+    const previous: Corner | undefined = corners[corners.length - 1];
+    if (!previous || !isSameCorner(previous, candidate)) {
+      corners.push(candidate);
+    } else {
+      corners[corners.length - 1] = selectSharperCorner(previous, candidate);
+    }
+  }
+  return corners;
 }
 
 function classifyAngle(angleDeg: number): TurnDirection {
@@ -75,36 +150,12 @@ function classifyAngle(angleDeg: number): TurnDirection {
   return isLeft ? 'slightLeft' : 'slightRight';
 }
 
-function isSameCorner(first: Corner, second: Corner): boolean {
-  return (
-    second.distanceM - first.distanceM < ANGLE_BASELINE_M &&
-    Math.sign(first.angleDeg) === Math.sign(second.angleDeg)
-  );
-}
-
-/**
- * Only vertices that survive simplification are candidates, which excludes
- * noise. The angle is measured on the original line, which excludes wide bends.
- */
 export function deriveTurns(line: RouteLine): RouteTurn[] {
-  const candidates = simplifyLine(line, NOISE_TOLERANCE_M)
-    .slice(1, -1)
-    .map(({ distanceM }) => ({
-      distanceM,
-      angleDeg: getLocalAngleDeg(line, distanceM),
-    }))
+  const candidates = findSignificantVertices(line)
+    .filter(vertex => !isBend(line, vertex))
+    .map(vertex => findSharpestCorner(line, vertex, ANGLE_BASELINE_M))
     .filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG);
-
-  const corners: Corner[] = [];
-  for (const candidate of candidates) {
-    const previous: Corner | undefined = corners[corners.length - 1];
-    if (!previous || !isSameCorner(previous, candidate)) {
-      corners.push(candidate);
-    } else if (Math.abs(candidate.angleDeg) > Math.abs(previous.angleDeg)) {
-      corners[corners.length - 1] = candidate;
-    }
-  }
-  return corners.map(({ distanceM, angleDeg }) => ({
+  return mergeCorners(candidates).map(({ distanceM, angleDeg }) => ({
     distanceM,
     direction: classifyAngle(angleDeg),
     instruction: null,
