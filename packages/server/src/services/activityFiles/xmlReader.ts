@@ -1,7 +1,8 @@
 // Streams the elements of an XML activity file to the reader for its root
 // element, without building a tree.
 
-import { decodeBuffer } from 'encoding-sniffer';
+import { Readable } from 'node:stream';
+import { DecodeStream } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
 import { FileError, type ActivityFile } from './activityFile';
 
@@ -24,15 +25,29 @@ type ReaderFactory = (rootName: string) => ElementReader | null;
 
 // The parser's cost per element grows with the depth. Real files stay under 12.
 const MAX_ELEMENT_DEPTH = 64;
+const CHUNK_BYTES = 2 ** 15;
 
 function getLocalName(qualifiedName: string): string {
   return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
 }
 
-export function readXmlFile(
+function* splitIntoChunks(content: Buffer): Generator<Buffer> {
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
+    yield content.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
+
+/** Decodes in chunks, because the whole text can take twice the file's size. */
+function decodeText(content: Buffer): AsyncIterable<string> {
+  return Readable.from(splitIntoChunks(content)).pipe(
+    new DecodeStream({ defaultEncoding: 'utf-8' })
+  );
+}
+
+export async function readXmlFile(
   content: Buffer,
   createReader: ReaderFactory
-): ActivityFile {
+): Promise<ActivityFile> {
   const openNames: string[] = [];
   let reader: ElementReader | null | undefined;
   let text = '';
@@ -67,7 +82,9 @@ export function readXmlFile(
     { xmlMode: true }
   );
   // parser.end() would close the open elements and so hide a truncated file.
-  parser.write(decodeBuffer(content, { defaultEncoding: 'utf-8' }));
+  for await (const chunk of decodeText(content)) {
+    parser.write(chunk);
+  }
 
   if (!reader || openNames.length > 0) {
     throw new FileError('corrupt', 'XML has no complete root element');

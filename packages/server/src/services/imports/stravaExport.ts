@@ -21,6 +21,7 @@ export interface StravaExport {
 const CSV_DELIMITERS = [',', ';'];
 const CSV_OPTIONS: Options = {
   bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
   relax_quotes: true,
   relax_column_count: true,
   skip_empty_lines: true,

@@ -37,13 +37,16 @@ const ORDINARY_FILE_OPTIONS: ThreadPoolOptions = {
 
 const LARGE_FILE_OPTIONS: ThreadPoolOptions = {
   threadCount: 1,
-  heapLimitMb: 448,
+  heapLimitMb: 384,
   idleTimeoutMs: 1000,
   limits: {
     fitBytes: MAX_DECOMPRESSED_FIT_BYTES,
     xmlBytes: MAX_DECOMPRESSED_XML_BYTES,
   },
 };
+
+// Node's default would add 48 MB to every thread.
+const YOUNG_GENERATION_MB = 12;
 
 function isOutOfMemory(error: unknown): boolean {
   return (
@@ -64,7 +67,10 @@ function createThreadPool(
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: idleTimeoutMs,
-    resourceLimits: { maxOldGenerationSizeMb: heapLimitMb },
+    resourceLimits: {
+      maxOldGenerationSizeMb: heapLimitMb,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MB,
+    },
   });
   threads.on('error', error =>
     logger.error({ err: error }, 'parser thread failed')
