@@ -165,11 +165,10 @@ export const RIDE_PLANS: (RidePlan & { source: DemoRideSource })[] = [
 export const PLAYBACK_PLAN: LinePlan = {
   name: 'Demo ride to a 5×5',
   waypoints: [
+    'Pulaski/35th',
     'Pulaski/Roosevelt',
     'Cicero/Roosevelt',
-    'Cicero/Pershing',
-    'Pulaski/35th',
-    'Pulaski/26th',
+    'Cicero/35th',
   ],
 };
 
