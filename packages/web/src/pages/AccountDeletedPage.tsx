@@ -11,7 +11,7 @@ export default function AccountDeletedPage(): ReactNode {
   const { t } = useTranslation();
   return (
     <MessagePage
-      scene="unclaimed"
+      scene="empty"
       icon={Check}
       title={t('deleted.title')}
       description={t('deleted.text')}

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ButtonLink from '../components/common/ButtonLink';
 import MessagePage from '../components/layout/MessagePage';
+import { IS_TOUCH_DEVICE } from '../helpers/device';
 import { useLinkToken } from '../hooks/useLinkToken';
 
 export default function AppLinkPage(): ReactNode {
   const { t } = useTranslation();
   const token = useLinkToken();
-  const isTouchDevice = window.matchMedia('(pointer: coarse)').matches;
 
   if (!token) {
     return (
@@ -24,7 +24,7 @@ export default function AppLinkPage(): ReactNode {
       />
     );
   }
-  if (!isTouchDevice) {
+  if (!IS_TOUCH_DEVICE) {
     return (
       <MessagePage
         scene="claimed"

@@ -1,3 +1,5 @@
+/* Styles of PrivacyPage. */
+
 .card {
   gap: 0;
   padding-block: 0;

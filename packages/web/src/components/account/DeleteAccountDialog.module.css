@@ -1,3 +1,5 @@
+/* Styles of DeleteAccountDialog. */
+
 .dialog {
   width: var(--content-width);
   max-width: 29rem;

@@ -1,3 +1,5 @@
+/* Styles of NoTilesCard. */
+
 .card {
   align-items: center;
   padding-block: clamp(32px, 4.5vw, 56px);

@@ -1,3 +1,5 @@
+/* Styles of TileExportCard. */
+
 .form {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

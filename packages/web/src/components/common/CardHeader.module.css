@@ -1,3 +1,5 @@
+/* Styles of CardHeader. */
+
 .header {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);

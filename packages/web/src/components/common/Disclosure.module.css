@@ -1,3 +1,5 @@
+/* Styles of Disclosure. */
+
 .disclosure summary {
   display: flex;
   align-items: center;

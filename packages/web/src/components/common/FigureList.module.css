@@ -1,3 +1,5 @@
+/* Styles of FigureList. */
+
 .list {
   display: flex;
   flex-wrap: wrap;

@@ -1,3 +1,5 @@
+/* Styles of IconBadge. */
+
 .badge {
   display: grid;
   flex-shrink: 0;

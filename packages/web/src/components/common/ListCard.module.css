@@ -1,3 +1,5 @@
+/* Styles of ListCard. */
+
 .card {
   gap: var(--space-l);
   padding-bottom: var(--space-m);

@@ -1,3 +1,5 @@
+/* Styles of Notice. */
+
 .notice {
   display: flex;
   gap: var(--space-m);

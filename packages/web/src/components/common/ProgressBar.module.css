@@ -1,3 +1,5 @@
+/* Styles of ProgressBar. */
+
 .track {
   height: 8px;
   overflow: hidden;

@@ -1,3 +1,5 @@
+/* Styles of QueryFallback. */
+
 .skeleton {
   display: grid;
   grid-template-rows: 24px 16px 148px;

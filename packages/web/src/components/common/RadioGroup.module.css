@@ -1,3 +1,5 @@
+/* Styles of RadioGroup. */
+
 .legend {
   margin-bottom: var(--space-s);
   font-size: var(--font-small);

@@ -1,3 +1,5 @@
+/* Styles of TextField. */
+
 .field {
   display: grid;
   gap: var(--space-s);

@@ -1,3 +1,5 @@
+/* Styles of AppFeatures. */
+
 .section {
   background: var(--gradient-headline);
 }

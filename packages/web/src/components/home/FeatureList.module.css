@@ -1,3 +1,5 @@
+/* Styles of FeatureList. */
+
 .list {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 19rem), 1fr));

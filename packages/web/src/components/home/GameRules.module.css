@@ -1,3 +1,5 @@
+/* Styles of GameRules. */
+
 .section {
   width: var(--content-width);
   margin-inline: auto;

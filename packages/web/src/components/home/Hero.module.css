@@ -1,3 +1,5 @@
+/* Styles of Hero. */
+
 .hero {
   overflow: hidden;
   background: var(--color-surface);

@@ -1,3 +1,5 @@
+/* Styles of HeroDrawing. */
+
 .frame {
   position: relative;
   align-self: center;
@@ -34,8 +36,8 @@
 
 @media (width >= 900px) {
   .frame {
-    width: 136%;
-    margin: 0 0 0 -16%;
+    width: 130%;
+    margin: 0 0 0 -13%;
   }
 }
 

@@ -1,3 +1,5 @@
+/* Styles of HistoryImport. */
+
 .section {
   background: var(--color-surface);
 }

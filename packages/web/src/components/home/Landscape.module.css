@@ -1,3 +1,5 @@
+/* Styles of Landscape. */
+
 .landscape {
   fill: none;
 }
@@ -8,15 +10,9 @@
   stroke-width: 0.22;
 }
 
-.roadCasing {
-  stroke: var(--color-text-secondary);
-  stroke-opacity: 0.22;
-  stroke-width: 0.06;
-}
-
 .road {
-  stroke: var(--color-surface);
-  stroke-opacity: 0.28;
+  stroke: color-mix(in srgb, var(--color-text-secondary), var(--color-surface));
+  stroke-opacity: 0.35;
   stroke-width: 0.06;
 }
 

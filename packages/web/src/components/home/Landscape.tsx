@@ -7,6 +7,7 @@ const RIVER =
   'M4.2 0C4.6 1.4 2.2 1.8 2.3 3.3S1.1 5.6 1.5 7s1.6 1.9 3.2 2.3 2.7.5 4-.4 1.9-1.5 3.3-1.3';
 const ROADS = [
   'M0 5.9C1 5.8 1.7 6.2 2.5 6.5',
+  'C3.6 6.9 4.2 6.6 4.7 6S6 5.75 6.3 5.2 6.2 3.6 7 3.45 8.2 3.3 8.45 3.65 8.5 4.2 8.5 4.6',
   'M8.5 4.6c0 1.4.9 1.6.9 2.8S8.6 9.6 8.9 11',
   'M7 3.45C6.4 2.6 5.6 2.6 5.5 1.7S5.9.6 5.8 0',
   'M4.7 6c.2 1 1 1.3.8 2.4S4.6 10 4.7 11',
@@ -25,7 +26,6 @@ export default function Landscape(): ReactNode {
   return (
     <g className={styles.landscape}>
       <path d={RIVER} className={styles.river} />
-      <path d={ROADS} className={styles.roadCasing} />
       <path d={ROADS} className={styles.road} />
       {HILLS.flatMap(({ x, y, contourScales }) =>
         contourScales.map(scale => (

@@ -1,3 +1,5 @@
+/* Styles of NewTileBanner. */
+
 .banner {
   display: flex;
   align-items: center;

@@ -1,3 +1,5 @@
+/* Styles of PhoneDrawing. */
+
 .phone {
   position: relative;
   flex-shrink: 0;

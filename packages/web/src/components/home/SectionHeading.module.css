@@ -1,3 +1,5 @@
+/* Styles of SectionHeading. */
+
 .heading {
   max-width: min(100%, 48rem);
 }

@@ -1,3 +1,5 @@
+/* Styles of SplitSection. */
+
 .columns {
   display: grid;
   grid-auto-columns: minmax(0, 1fr);

@@ -1,3 +1,5 @@
+/* Styles of StreetMapDrawing. */
+
 .map {
   display: block;
   fill: none;

@@ -1,3 +1,5 @@
+/* Styles of WatchDrawing. */
+
 .watch {
   margin-bottom: 2em;
   padding-block: 4.5em;

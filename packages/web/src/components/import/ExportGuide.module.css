@@ -1,3 +1,5 @@
+/* Styles of ExportGuide. */
+
 .steps {
   display: grid;
   gap: var(--space-m);

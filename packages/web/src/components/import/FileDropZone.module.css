@@ -1,3 +1,5 @@
+/* Styles of FileDropZone. */
+
 .card {
   gap: var(--space-m);
   padding: var(--space-m);
@@ -32,18 +34,4 @@
 .drawing {
   width: clamp(150px, 16vw, 200px);
   margin-bottom: var(--space-s);
-}
-
-.touchOnly {
-  display: none;
-}
-
-@media (pointer: coarse) {
-  .mouseOnly {
-    display: none;
-  }
-
-  .touchOnly {
-    display: inline;
-  }
 }

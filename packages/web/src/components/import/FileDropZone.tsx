@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useDropzone } from 'react-dropzone';
 import { useTranslation } from 'react-i18next';
 import { useUpload } from '../../context/uploadContext';
+import { IS_TOUCH_DEVICE } from '../../helpers/device';
 import { getUploadErrorKey } from '../../helpers/errorMessages';
 import {
   findSelectionError,
@@ -72,10 +73,7 @@ export default function FileDropZone(): ReactNode {
           <TileDrawing scene={isDragActive ? DRAG_SCENE : IDLE_SCENE} />
         </div>
         <h2>
-          <span className={styles.mouseOnly}>{t('import.drop.title')}</span>
-          <span className={styles.touchOnly}>
-            {t('import.drop.touchTitle')}
-          </span>
+          {t(IS_TOUCH_DEVICE ? 'import.drop.touchTitle' : 'import.drop.title')}
         </h2>
         <Button icon={Upload} onClick={open}>
           {t('import.drop.choose')}

@@ -1,3 +1,5 @@
+/* Styles of ProgressCard. */
+
 .figures {
   display: flex;
   flex-wrap: wrap;
@@ -14,15 +16,4 @@
   font-weight: 700;
   line-height: 1.1;
   letter-spacing: -0.04em;
-}
-
-.footer {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: var(--space-l);
-}
-
-.footer p {
-  flex: 1 1 16rem;
 }

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../helpers/format';
+import ActionRow from '../common/ActionRow';
 import Card from '../common/Card';
 import CardHeader from '../common/CardHeader';
 import ProgressBar from '../common/ProgressBar';
@@ -40,7 +41,7 @@ export default function ProgressCard({
         </p>
         <ProgressBar label={title} fraction={fraction} />
       </div>
-      <footer className={styles.footer}>{children}</footer>
+      <ActionRow>{children}</ActionRow>
     </Card>
   );
 }

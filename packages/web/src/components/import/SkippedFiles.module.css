@@ -1,3 +1,5 @@
+/* Styles of SkippedFiles. */
+
 .files {
   max-height: 14rem;
   padding: var(--space-m) var(--space-l);

@@ -1,3 +1,5 @@
+/* Styles of ContentPage. */
+
 .page {
   display: flex;
   flex-direction: column;

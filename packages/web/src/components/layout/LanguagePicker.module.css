@@ -1,3 +1,5 @@
+/* Styles of LanguagePicker. */
+
 .picker {
   position: relative;
   display: flex;

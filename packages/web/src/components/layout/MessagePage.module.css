@@ -1,3 +1,5 @@
+/* Styles of MessagePage. */
+
 .page {
   width: var(--content-width);
   max-width: 29rem;
@@ -20,6 +22,7 @@
   color: var(--color-on-highlight);
 }
 
-.unclaimed {
+.unclaimed,
+.empty {
   color: var(--color-highlight-text);
 }

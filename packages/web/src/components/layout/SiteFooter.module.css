@@ -1,3 +1,5 @@
+/* Styles of SiteFooter. */
+
 .footer {
   display: flex;
   flex-wrap: wrap;

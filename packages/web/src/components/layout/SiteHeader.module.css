@@ -1,3 +1,5 @@
+/* Styles of SiteHeader. */
+
 .header {
   border-bottom: 1px solid var(--color-divider);
   background: var(--color-surface);

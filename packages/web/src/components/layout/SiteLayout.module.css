@@ -1,3 +1,5 @@
+/* Styles of SiteLayout. */
+
 .layout {
   display: flex;
   flex-direction: column;

@@ -1,3 +1,5 @@
+/* Styles of LinkSent. */
+
 .email {
   display: block;
   margin-bottom: var(--space-s);

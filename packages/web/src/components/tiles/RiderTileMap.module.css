@@ -1,3 +1,5 @@
+/* Styles of RiderTileMap. */
+
 .card {
   gap: var(--space-m);
   padding: clamp(16px, 2vw, 24px);

@@ -1,3 +1,5 @@
+/* Styles of ScoreOverview. */
+
 .overview {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

@@ -1,3 +1,5 @@
+/* Styles of TileDrawing. */
+
 .drawing {
   display: block;
   width: 100%;
@@ -27,7 +29,7 @@
 }
 
 .target {
-  fill: color-mix(in srgb, var(--color-highlight) 22%, var(--color-surface));
+  fill: color-mix(in srgb, var(--color-highlight) 30%, var(--color-surface));
   stroke: var(--color-highlight);
   stroke-width: 0.05;
   stroke-dasharray: 0.12 0.083;

@@ -12,7 +12,7 @@ import {
   describeJobResult,
 } from '../../helpers/jobStatus';
 import IconBadge from '../common/IconBadge';
-import styles from './RecentImportRow.module.css';
+import styles from './JobRow.module.css';
 
 const STATE_BADGES = {
   queued: { icon: Clock, tone: 'accent' },
@@ -21,13 +21,11 @@ const STATE_BADGES = {
   failed: { icon: FileX, tone: 'danger' },
 } as const;
 
-interface RecentImportRowProps {
+interface JobRowProps {
   job: ImportJob;
 }
 
-export default function RecentImportRow({
-  job,
-}: RecentImportRowProps): ReactNode {
+export default function JobRow({ job }: JobRowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const status = isImportActive(job)
     ? describeJobProgress(job, t)
@@ -38,7 +36,10 @@ export default function RecentImportRow({
       <span>
         <strong>{job.fileName}</strong>
         <small>
-          {status} · {formatDate(job.createdAt, i18n.language)}
+          {status} ·{' '}
+          <time dateTime={job.createdAt}>
+            {formatDate(job.createdAt, i18n.language)}
+          </time>
         </small>
       </span>
       <ChevronRight size={20} />

@@ -1,3 +1,5 @@
+/* Styles of JobRow. */
+
 .row {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr) auto;
@@ -11,6 +13,10 @@
 
 .row strong {
   display: block;
+}
+
+.row time {
+  white-space: nowrap;
 }
 
 .row:hover strong {
