@@ -2,9 +2,17 @@
 
 // Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
 import 'intl-pluralrules';
-import { DEFAULT_LOCALE } from '@quadrello/shared';
-import { createInstance, type i18n } from 'i18next';
+import { DEFAULT_LOCALE, type Locale } from '@quadrello/shared';
+import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
+import cs from './locales/cs.json';
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import nl from './locales/nl.json';
+import pl from './locales/pl.json';
+import pt from './locales/pt.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,10 +20,22 @@ declare module 'i18next' {
   }
 }
 
+const RESOURCES: Record<Locale, ResourceLanguage> = {
+  en: { translation: en },
+  de: { translation: de },
+  fr: { translation: fr },
+  nl: { translation: nl },
+  es: { translation: es },
+  it: { translation: it },
+  pt: { translation: pt },
+  pl: { translation: pl },
+  cs: { translation: cs },
+};
+
 export function createI18n(): i18n {
   const instance = createInstance();
   void instance.init({
-    resources: { en: { translation: en } },
+    resources: RESOURCES,
     lng: DEFAULT_LOCALE,
     fallbackLng: DEFAULT_LOCALE,
     initAsync: false,
