@@ -151,6 +151,19 @@ describe('with heart rate chosen for the health store', () => {
     ]);
   });
 
+  it("writes the watch's track when the phone joined only the end", async () => {
+    await phone.setForeground(false);
+    await startOnWatch(buildTrack([-9, 0], [0, 0]));
+    await watch.sync();
+    await phone.startRide(ROW_TRACK);
+    await watch.sync();
+    await phone.finishAndSave();
+    await chooseOnWatch('saved');
+    expect(phone.device.healthStore.workouts).toMatchObject([
+      { distanceM: expect.closeTo(20_000, -3) },
+    ]);
+  });
+
   it('sends no heart rate to the server', async () => {
     await saveJointRideOnPhone();
     const points = phone.backend

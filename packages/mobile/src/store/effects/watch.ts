@@ -8,40 +8,15 @@ import {
   type WatchRequest,
 } from '@quadrello/shared';
 import { parseJson } from '../../helpers/json';
-import {
-  WorkoutTransfer,
-  type WorkoutChunk,
-} from '../../helpers/workoutTransfer';
-import { selectAccountSettings, selectUserId } from '../selectors/settings';
+import { WorkoutTransfer } from '../../helpers/workoutTransfer';
+import { selectUserId } from '../selectors/settings';
 import { watchReportChanged } from '../slices/watch';
 import { syncWithWatch } from '../thunks/watchSync';
-import { saveWorkout } from '../thunks/workouts';
-import type { AppThunk, AsyncAppThunk, EffectContext } from '../types';
+import { receiveWorkoutChunk } from '../thunks/workouts';
+import type { AsyncAppThunk, EffectContext } from '../types';
 import { runWhile, waitForStartup } from './observeState';
 
 export const WATCH_REPORT_LIFETIME_MS = 5 * WATCH_SYNC_INTERVAL_MS;
-
-/** Returns true when no further chunk of the ride is needed. */
-function receiveWorkoutChunk(
-  transfer: WorkoutTransfer,
-  chunk: WorkoutChunk
-): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    const state = getState();
-    const isSavingOn =
-      selectAccountSettings(state).healthSaveFields.includes('workout');
-    if (!isSavingOn || state.writtenWorkoutIds.includes(chunk.jointId)) {
-      return true;
-    }
-    const segments = transfer.addChunk(chunk);
-    if (segments) {
-      void dispatch(
-        saveWorkout({ jointId: chunk.jointId, title: '', segments })
-      );
-    }
-    return segments !== null;
-  };
-}
 
 function answerRequest(
   transfer: WorkoutTransfer,
@@ -66,7 +41,7 @@ function answerRequest(
     return {
       type: 'workoutChunk',
       requestId,
-      isComplete: dispatch(receiveWorkoutChunk(transfer, request)),
+      isComplete: await dispatch(receiveWorkoutChunk(transfer, request)),
     };
   };
 }

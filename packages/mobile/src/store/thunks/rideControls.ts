@@ -5,7 +5,11 @@ import { isRideTooShort, isRideUnderway } from '@quadrello/shared';
 import type { ActiveRide, ActiveRideState } from '../../helpers/activeRide';
 import { createUnsentRide } from '../../helpers/unsentRide';
 import { INITIAL_UPLOAD_STATUS } from '../../services/storage/rideRecords';
-import { selectIsRecording, selectRide } from '../selectors/recording';
+import {
+  selectIsPhoneWorkout,
+  selectIsRecording,
+  selectRide,
+} from '../selectors/recording';
 import { noticeShown } from '../slices/notices';
 import {
   rideClosed,
@@ -94,8 +98,10 @@ export function saveRide(): AppThunk {
         timeMs: clock.getTimeMs(),
       })
     );
-    // File operations run in order, so this read precedes the upload's removal.
-    void dispatch(savePhoneWorkout(ride));
+    if (selectIsPhoneWorkout(getState(), ride.jointId)) {
+      // File operations run in order, so this read precedes the file's removal.
+      void dispatch(savePhoneWorkout(ride));
+    }
     dispatch(rideQueued(createUnsentRide(ride, INITIAL_UPLOAD_STATUS)));
     dispatch(closeRide(ride, 'saved'));
     dispatch(noticeShown({ kind: 'rideSaved' }));

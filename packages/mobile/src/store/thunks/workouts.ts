@@ -3,8 +3,13 @@
 import { attachHeartRate } from '@quadrello/shared';
 import { getRideTitle } from '../../helpers/rideTitle';
 import { buildWorkout, type WorkoutSource } from '../../helpers/workout';
+import type {
+  WorkoutChunk,
+  WorkoutTransfer,
+} from '../../helpers/workoutTransfer';
 import type { Workout } from '../../services/device';
 import type { RideKey } from '../../services/storage/rideFiles';
+import { selectIsPhoneWorkout } from '../selectors/recording';
 import { selectAccountSettings, selectFormats } from '../selectors/settings';
 import { workoutWriteFailed, workoutWriteStarted } from '../slices/workouts';
 import type { AsyncAppThunk } from '../types';
@@ -36,7 +41,7 @@ export function writeWorkout(workout: Workout): AsyncAppThunk {
   };
 }
 
-export function saveWorkout(source: WorkoutSource): AsyncAppThunk {
+function saveWorkout(source: WorkoutSource): AsyncAppThunk {
   return async (dispatch, getState, { i18n }) => {
     const state = getState();
     const workout = buildWorkout(
@@ -74,5 +79,36 @@ export function savePhoneWorkout(key: RideKey): AsyncAppThunk {
     } catch {
       dispatch(reportStorageFailure());
     }
+  };
+}
+
+/** Resolves to true when the watch can delete its copy of the ride. */
+export function receiveWorkoutChunk(
+  transfer: WorkoutTransfer,
+  chunk: WorkoutChunk
+): AsyncAppThunk<boolean> {
+  return async (dispatch, getState) => {
+    const { jointId } = chunk;
+    const isWritten = (): boolean =>
+      getState().writtenWorkoutIds.includes(jointId);
+    const isSavingOn =
+      selectAccountSettings(getState()).healthSaveFields.includes('workout');
+    if (
+      !isSavingOn ||
+      isWritten() ||
+      selectIsPhoneWorkout(getState(), jointId)
+    ) {
+      return true;
+    }
+    const segments = transfer.addChunk(chunk);
+    if (!segments) {
+      return false;
+    }
+    await dispatch(saveWorkout({ jointId, title: '', segments }));
+    // In the foreground the rider is offered a retry; otherwise the watch retries.
+    if (!isWritten() && !getState().device.isForeground) {
+      throw new Error(`writing workout ${jointId} failed in the background`);
+    }
+    return true;
   };
 }
