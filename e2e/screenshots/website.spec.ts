@@ -107,7 +107,12 @@ for (const [deviceName, deviceOptions] of Object.entries(DEVICES)) {
       await chooseFile(page, 'export_48213.zip', await buildExportArchive());
       await captureState(page, 'import-processing', 'dl');
 
+      await page.goBack();
+      await captureState(page, 'import-running', 'time');
+
       await page.unrouteAll({ behavior: 'wait' });
+      await page.goForward();
+      await page.getByRole('img').waitFor();
       await page.locator('summary').first().click();
       await captureState(page, 'import-result', 'role=img');
 

@@ -75,6 +75,20 @@ test('shows the processing job again after a reload', async ({ page }) => {
   await expect(page.getByText('2 rides added')).toBeVisible();
 });
 
+test('lists a running import for a rider who returns', async ({
+  page,
+  rider,
+}) => {
+  await rider.api.importFile('export.zip', await buildExportArchive());
+  await reportJobsAsProcessing(page);
+
+  await page.reload();
+
+  await expect(page.getByRole('link', { name: 'export.zip' })).toContainText(
+    'File 412 of 1,038'
+  );
+});
+
 test('opens an earlier import from the recent imports', async ({ page }) => {
   await chooseFile(page, '<b>ride.gpx', buildGpx());
   await page.getByRole('link', { name: 'Import another file' }).click();

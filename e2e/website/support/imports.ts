@@ -79,17 +79,18 @@ export async function limitUploadSpeed(page: Page, bytesPerSecond: number) {
   return () => setThroughput(-1);
 }
 
+function markAsProcessing(job: object) {
+  return { ...job, state: 'processing', processedCount: 412, totalCount: 1038 };
+}
+
 /** Reports every job as at file 412 of 1,038, until the page is unrouted. */
 export async function reportJobsAsProcessing(page: Page) {
   await page.route(/\/api\/imports\/[\da-f-]{36}$/, async route => {
     const job = await (await route.fetch()).json();
-    await route.fulfill({
-      json: {
-        ...job,
-        state: 'processing',
-        processedCount: 412,
-        totalCount: 1038,
-      },
-    });
+    await route.fulfill({ json: markAsProcessing(job) });
+  });
+  await page.route('/api/imports', async route => {
+    const { jobs } = await (await route.fetch()).json();
+    await route.fulfill({ json: { jobs: jobs.map(markAsProcessing) } });
   });
 }
