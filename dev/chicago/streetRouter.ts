@@ -7,28 +7,30 @@ import { getJunctionPosition, type Junction } from './junctions';
 import { buildStreetGraph } from './streetGraph';
 
 const SIMPLIFICATION_TOLERANCE_M = 30;
-const MAX_BACKTRACK_NODE_COUNT = 20;
+const MAX_BACKTRACK_NODE_COUNT = 12;
 const REVISIT_DISTANCE_M = 30;
+
+type Path = Node<Position>[];
 
 function getNodeDistanceM(from: Node<Position>, to: Node<Position>): number {
   return getDistanceM(from.data, to.data);
 }
 
-/** Removes the out-and-back part caused by a waypoint just past a junction. */
-function removeBacktracking(nodes: Node<Position>[]): Node<Position>[] {
-  const path: Node<Position>[] = [];
-  for (const node of nodes) {
-    const revisitedIndex = path.findIndex(
-      (earlierNode, index) =>
-        index >= path.length - MAX_BACKTRACK_NODE_COUNT &&
-        getNodeDistanceM(earlierNode, node) < REVISIT_DISTANCE_M
+/** Omits the short out-and-back part that a waypoint past a junction causes. */
+function joinPaths(first: Path, second: Path): Path {
+  const secondStart = second.slice(0, MAX_BACKTRACK_NODE_COUNT);
+  for (const node of first.slice(-MAX_BACKTRACK_NODE_COUNT)) {
+    const revisitIndex = secondStart.findLastIndex(
+      other => getNodeDistanceM(node, other) < REVISIT_DISTANCE_M
     );
-    if (revisitedIndex !== -1) {
-      path.splice(revisitedIndex + 1);
+    if (revisitIndex !== -1) {
+      return [
+        ...first.slice(0, first.lastIndexOf(node) + 1),
+        ...second.slice(revisitIndex),
+      ];
     }
-    path.push(node);
   }
-  return path;
+  return [...first, ...second];
 }
 
 export class StreetRouter {
@@ -39,21 +41,23 @@ export class StreetRouter {
   });
 
   findLine(waypoints: Junction[]): Position[] {
-    const nodeIds = waypoints.map(waypoint => this.findNearestNodeId(waypoint));
-    const nodes = nodeIds.slice(1).flatMap((nodeId, index) => {
-      // The library returns a path from its end to its start.
-      const leg = this.pathFinder.find(nodeIds[index], nodeId).reverse();
-      if (leg.length === 0) {
-        throw new Error(
-          `No street connects waypoints ${waypoints[index]} and ${waypoints[index + 1]}`
-        );
-      }
-      return index === 0 ? leg : leg.slice(1);
-    });
-    return simplifyLine(
-      removeBacktracking(nodes).map(node => node.data),
-      SIMPLIFICATION_TOLERANCE_M
+    const positions = waypoints
+      .slice(1)
+      .map((waypoint, index) => this.findPath(waypoints[index], waypoint))
+      .reduce(joinPaths)
+      .map(node => node.data);
+    return simplifyLine(positions, SIMPLIFICATION_TOLERANCE_M);
+  }
+
+  private findPath(from: Junction, to: Junction): Path {
+    const reversedPath = this.pathFinder.find(
+      this.findNearestNodeId(from),
+      this.findNearestNodeId(to)
     );
+    if (reversedPath.length === 0) {
+      throw new Error(`No street connects junctions ${from} and ${to}`);
+    }
+    return reversedPath.reverse();
   }
 
   private findNearestNodeId(junction: Junction): NodeId {

@@ -165,10 +165,10 @@ export const RIDE_PLANS: (RidePlan & { source: DemoRideSource })[] = [
 export const PLAYBACK_PLAN: LinePlan = {
   name: 'Demo ride to a 5×5',
   waypoints: [
-    'Pulaski/35th',
     'Pulaski/Roosevelt',
     'Cicero/Roosevelt',
     'Cicero/35th',
+    'Pulaski/Pershing',
   ],
 };
 
