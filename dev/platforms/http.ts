@@ -1,13 +1,14 @@
 // HTTP plumbing that both platform stand-ins use.
 
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import express, {
   type RequestHandler,
   type Response,
   type Router,
 } from 'express';
 import { stringify } from 'lossless-json';
+import { listenOnLoopback, LOOPBACK_HOST } from '../stack/loopback';
 import type { Account } from './account';
 import type { AccountRegistry } from './accountRegistry';
 
@@ -73,10 +74,10 @@ export async function startStandIn(
   router: Router,
   port = 0
 ): Promise<PlatformStandIn> {
-  const server = express().use(router).listen(port, '127.0.0.1');
-  await once(server, 'listening');
+  const server = createServer(express().use(router));
+  const boundPort = await listenOnLoopback(server, port);
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${boundPort}`,
     getAccount: name => registry.getAccount(name),
     async close() {
       server.close();
