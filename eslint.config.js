@@ -98,7 +98,7 @@ export default defineConfig(
     [HTTP_LAYER_IMPORTS]
   ),
   restrictImports(
-    ['packages/mobile/{App.tsx,src/**}'],
+    ['packages/mobile/App.tsx', 'packages/mobile/src/**'],
     [NATIVE_ADAPTER_IMPORTS]
   ),
   restrictImports(
