@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* Focus can scroll a box with hidden overflow, which displaces a bottom sheet. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* The look of an iOS switch. The children are track, thumb and input. */
 div:has(> input[role='switch']) {
   width: 51px !important;
