@@ -10,7 +10,9 @@ export const CONTROL_SIZES = { regular: 48, main: 56, ride: 64 };
 
 export const ICON_SIZES = { s: 14, m: 20, l: 24, xl: 32, xxl: 44 };
 
-export const FLOATING_SHADOW = '0 2px 12px rgba(15, 17, 24, 0.16)';
+/** The light ring outlines the element on a dark map, where no shadow shows. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.1), 0 2px 12px rgba(15, 17, 24, 0.16)';
 
 /** Fixed by the providers' brand rules. */
 export const BRAND_COLORS = {

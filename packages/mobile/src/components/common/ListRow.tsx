@@ -22,6 +22,7 @@ export interface ListRowProps extends AccessibilityProps {
   titleColor?: ColorName;
   subtitle?: string;
   value?: string;
+  valueColor?: ColorName;
   leading?: ReactNode;
   /** Replaces the chevron; null shows nothing. */
   trailing?: ReactNode;
@@ -37,6 +38,7 @@ export default function ListRow({
   titleColor,
   subtitle,
   value,
+  valueColor = 'textSecondary',
   leading,
   onPress,
   trailing = onPress && <AppIcon icon={ChevronRight} color="textSecondary" />,
@@ -47,22 +49,20 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <WrappingRow>
+      <WrappingRow style={styles.content}>
+        <View style={styles.texts}>
           <AppText variant={titleVariant} color={titleColor}>
             {title}
           </AppText>
-          {value !== undefined && (
-            <AppText color="textSecondary">{value}</AppText>
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
           )}
-        </WrappingRow>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-      </View>
+          {children}
+        </View>
+        {value !== undefined && <AppText color={valueColor}>{value}</AppText>}
+      </WrappingRow>
       {trailing}
     </>
   );
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.l,
     paddingVertical: SPACING.m,
   },
-  texts: { flex: 1 },
+  content: { flex: 1 },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -11,7 +11,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectionStatusText } from '../../hooks/useConnectionStatusText';
-import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 
@@ -28,6 +27,9 @@ export default function ConnectionRow({
   const navigation = useAppNavigation();
   const statusText = useConnectionStatusText(connection);
   const hasEnded = connection !== undefined && connection.state !== 'connected';
+  const actionText = t(
+    hasEnded ? 'connections.reconnect' : 'connections.connect'
+  );
   return (
     <ListRow
       leading={
@@ -39,13 +41,9 @@ export default function ConnectionRow({
       }
       title={PLATFORM_NAMES[platform]}
       subtitle={statusText}
+      value={connection?.state === 'connected' ? undefined : actionText}
+      valueColor="accent"
       onPress={() => navigation.navigate('Connection', { platform })}
-    >
-      {connection?.state !== 'connected' && (
-        <AppText variant="secondaryStrong" color="accent">
-          {t(hasEnded ? 'connections.reconnect' : 'connections.connect')}
-        </AppText>
-      )}
-    </ListRow>
+    />
   );
 }

@@ -22,6 +22,7 @@ import Badge from '../common/Badge';
 import IconButton from '../common/IconButton';
 import MapSheet from './MapSheet';
 import MapSummary from './MapSummary';
+import StatusBarScrim from './StatusBarScrim';
 
 // Used until the sheet has been measured.
 const ESTIMATED_SHEET_HEIGHT = 240;
@@ -86,6 +87,7 @@ export default function MapPage({
           }}
           onBaseMapChange={setHasBaseMap}
         />
+        <StatusBarScrim />
       </View>
       <View
         style={[

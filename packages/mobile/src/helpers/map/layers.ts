@@ -87,12 +87,12 @@ function buildTileLayers(
     ]),
     // The casing shows only on a fill, where it forms the tile borders.
     createLayer('grid', geometries.grid, [
-      paintLine(colors.surface, 2, 0.75 * gridOpacity),
-      paintLine(colors.accent, 0.6, 0.35 * gridOpacity),
+      paintLine(colors.surface, 1.8, isDark ? 0 : 0.85 * gridOpacity),
+      paintLine(colors.accent, 0.7, (isDark ? 0.5 : 0.3) * gridOpacity),
     ]),
     createLayer('newTiles', geometries.newTiles, [
-      paintFill(colors.highlightSurface, 0.55),
-      paintFill(colors.highlight, isDark ? 0.16 : 0.36),
+      paintFill(colors.highlightSurface, 0.25),
+      paintFill(colors.highlight, isDark ? 0.2 : 0.36),
       paintLine(colors.highlight, 2),
     ]),
     createLayer('latestTile', geometries.latestTile, [
