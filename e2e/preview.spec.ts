@@ -94,3 +94,16 @@ test("scales text up to each style's limit", async ({ page, preview }) => {
     '38.4px'
   );
 });
+
+test("draws the streets and the app's layers", async ({
+  page,
+  phone,
+  demoRider,
+}) => {
+  await phone.openSignedIn(demoRider, { isMapDrawn: true });
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.phone.findVisibleMap()?.getDrawnSourceIds())
+    )
+    .toEqual(expect.arrayContaining(['chicago', 'grid', 'square']));
+});

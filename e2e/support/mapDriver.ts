@@ -1,10 +1,7 @@
 // Reads and taps the map on the phone's current screen.
 
 import type { JSHandle, Page } from '@playwright/test';
-import type {
-  MapCamera,
-  MapLayer,
-} from '@quadrello/mobile/src/services/device';
+import type { MapLayer } from '@quadrello/mobile/src/services/device';
 import type { Position } from '@quadrello/shared';
 import type { PreviewMap } from '../../dev/preview/map/previewMap';
 
@@ -22,10 +19,6 @@ export class MapDriver {
       throw new Error(`The map has no layer with id ${layerId}`);
     }
     return layer.geometry;
-  }
-
-  async getCamera(): Promise<MapCamera> {
-    return (await this.waitForMap()).evaluate(map => map.props.camera);
   }
 
   async waitUntilIdle(): Promise<void> {

@@ -1,6 +1,7 @@
 // Drives the preview page: the framed phone and the control panel beside it.
 
 import type { FrameLocator, Locator, Page } from '@playwright/test';
+import { encodeLaunchOptions } from '../../dev/preview/phone/launchOptions';
 import { PREVIEW_PATH } from '../../dev/stack/devApi';
 
 export class PreviewDriver {
@@ -11,7 +12,8 @@ export class PreviewDriver {
   }
 
   async open(): Promise<void> {
-    await this.page.goto(PREVIEW_PATH);
+    const query = encodeLaunchOptions({ settings: { isMapDrawn: false } });
+    await this.page.goto(PREVIEW_PATH + query);
   }
 
   getSection(name: string): Locator {

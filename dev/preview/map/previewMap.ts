@@ -78,6 +78,13 @@ export class PreviewMap {
     await this.map.once('idle');
   }
 
+  /** Returns the ids of the sources that have a feature on screen. */
+  getDrawnSourceIds(): string[] {
+    return [
+      ...new Set(this.map.queryRenderedFeatures().map(({ source }) => source)),
+    ];
+  }
+
   /** Returns the coordinates of `position` in the page, in CSS pixels. */
   getPagePoint(position: Position): { x: number; y: number } {
     const { left, top } = this.map.getContainer().getBoundingClientRect();

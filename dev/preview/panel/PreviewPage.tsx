@@ -19,7 +19,11 @@ export default function PreviewPage(): ReactElement {
   return (
     <div className="preview">
       <div className="phone-frame">
-        <iframe ref={frameRef} title="Phone" src="phone.html" />
+        <iframe
+          ref={frameRef}
+          title="Phone"
+          src={`phone.html${location.search}`}
+        />
         {phone?.device.appLifecycle.isForeground() === false && (
           <p className="lock-screen">Quadrello is in the background</p>
         )}
