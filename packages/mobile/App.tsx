@@ -9,6 +9,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import LocationProblemDialog from './src/components/app/LocationProblemDialog';
 import NoticeBanner from './src/components/app/NoticeBanner';
 import ThemeProvider from './src/components/app/ThemeProvider';
 import WorkoutFailureDialog from './src/components/app/WorkoutFailureDialog';
@@ -32,6 +33,7 @@ export default function App({ services, store }: AppProps): ReactNode {
               <ThemeProvider>
                 <RootNavigator />
                 <NoticeBanner />
+                <LocationProblemDialog />
                 <WorkoutFailureDialog />
               </ThemeProvider>
             </SafeAreaProvider>

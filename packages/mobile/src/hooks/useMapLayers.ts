@@ -1,94 +1,24 @@
-// Builds the map's layers. Each geometry is memoized apart from the others, so
-// the map receives again only what has changed.
+// Builds the map's layers from their geometries, the theme and the pulses.
 
-import type { Position, TileId } from '@quadrello/shared';
-import { useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { buildMapLayers } from '../helpers/map/layers';
-import {
-  buildLinesGeometry,
-  buildPointGeometry,
-} from '../helpers/map/lineGeometry';
-import {
-  buildBlockGeometry,
-  buildClaimedGeometry,
-  buildGridGeometry,
-  buildTilesGeometry,
-} from '../helpers/map/tileGeometry';
-import { TARGET_TILE_INSET } from '../helpers/map/tileRectangles';
 import type { TileWindow } from '../helpers/map/tileWindow';
 import type { MapLayer } from '../services/device';
-import { selectClaimedTiles, selectSquare } from '../store/selectors/tiles';
+import { selectSquare } from '../store/selectors/tiles';
 import { useAppSelector } from './useAppStore';
+import { useMapGeometries, type MapContent } from './useMapGeometries';
 import { usePulse } from './usePulse';
-
-/** What a screen shows on top of the grid, the claimed tiles and the square. */
-export interface MapContent {
-  newTileIds?: readonly TileId[];
-  targetTileIds?: readonly TileId[];
-  selectedTileId?: TileId;
-  /** Pulses once when it changes. */
-  latestTileId?: TileId;
-  route?: readonly Position[];
-  rejoinTarget?: Position;
-  trackParts?: readonly Position[][];
-  trackTail?: readonly Position[];
-  position?: Position;
-}
 
 export function useMapLayers(
   content: MapContent,
   tileWindow: TileWindow | null
 ): MapLayer[] {
   const theme = useTheme();
-  const claimedTiles = useAppSelector(selectClaimedTiles);
   const square = useAppSelector(selectSquare);
-  const { newTileIds, targetTileIds, selectedTileId, latestTileId } = content;
-  const { route, rejoinTarget, trackParts, trackTail, position } = content;
-
-  const geometries = {
-    claimed: useMemo(
-      () => tileWindow && buildClaimedGeometry(claimedTiles, tileWindow),
-      [claimedTiles, tileWindow]
-    ),
-    grid: useMemo(
-      () => tileWindow && buildGridGeometry(tileWindow),
-      [tileWindow]
-    ),
-    square: useMemo(() => square && buildBlockGeometry(square), [square]),
-    newTiles: useMemo(() => buildTilesGeometry(newTileIds), [newTileIds]),
-    targetTiles: useMemo(
-      () => buildTilesGeometry(targetTileIds, TARGET_TILE_INSET),
-      [targetTileIds]
-    ),
-    selectedTile: useMemo(
-      () => buildTilesGeometry([selectedTileId]),
-      [selectedTileId]
-    ),
-    latestTile: useMemo(
-      () => buildTilesGeometry([latestTileId]),
-      [latestTileId]
-    ),
-    route: useMemo(() => buildLinesGeometry(route && [route]), [route]),
-    rejoinLine: useMemo(
-      () =>
-        buildLinesGeometry(
-          position && rejoinTarget && [[position, rejoinTarget]]
-        ),
-      [position, rejoinTarget]
-    ),
-    trackParts: useMemo(() => buildLinesGeometry(trackParts), [trackParts]),
-    trackTail: useMemo(
-      () => buildLinesGeometry(trackTail && [trackTail]),
-      [trackTail]
-    ),
-    position: useMemo(() => buildPointGeometry(position), [position]),
-  };
-
-  return buildMapLayers(geometries, {
+  return buildMapLayers(useMapGeometries(content, tileWindow), {
     theme,
     gridOpacity: tileWindow?.gridOpacity ?? 0,
-    isTilePulsing: usePulse(latestTileId),
+    isTilePulsing: usePulse(content.latestTileId),
     isSquarePulsing: usePulse(square?.size),
   });
 }

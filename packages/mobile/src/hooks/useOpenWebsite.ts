@@ -1,7 +1,7 @@
 // Opens a page of the website in the system browser.
 
 import { useServices } from '../context/ServicesContext';
-import { reportError } from '../store/thunks/alerts';
+import { reportError } from '../store/thunks/failures';
 import { useAppDispatch } from './useAppStore';
 
 export function useOpenWebsite(): (path: string) => void {

@@ -13,11 +13,11 @@ import {
 } from '../store/selectors/tiles';
 import { useAppSelector } from './useAppStore';
 import { useHomeFocus } from './useHomeFocus';
-import type { MapContent } from './useMapLayers';
+import type { MapContent } from './useMapGeometries';
 
 // Tile hunting needs the neighbouring tiles in view; guidance needs the streets.
 const FREE_RIDE_ZOOM = 12.6;
-const GUIDANCE_ZOOM = 13.4;
+const GUIDANCE_ZOOM = 14;
 
 export function useRecordMap(): { content: MapContent; focus: MapFocus } {
   const ride = useAppSelector(selectRide);

@@ -15,7 +15,7 @@ export const FLOATING_SHADOW =
   '0 0 0 1px rgba(255, 255, 255, 0.1), 0 2px 12px rgba(15, 17, 24, 0.16)';
 
 /** Fixed by the providers' brand rules. */
-export const BRAND_COLORS = {
+const BRAND_COLORS = {
   strava: '#FC5200',
   onStrava: '#FFFFFF',
   googleBlue: '#4285F4',

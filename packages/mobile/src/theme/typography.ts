@@ -46,6 +46,20 @@ export const TEXT_VARIANTS = {
     letterSpacing: -0.3,
     maxFontSizeMultiplier: 1.6,
   },
+  // Text that floats over the map must leave some of the map visible.
+  overlayTitle: {
+    fontFamily: bold,
+    fontSize: 21,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+    maxFontSizeMultiplier: 1.25,
+  },
+  overlayBody: {
+    fontFamily: medium,
+    fontSize: 14,
+    lineHeight: 18,
+    maxFontSizeMultiplier: 1.25,
+  },
   body: { fontFamily: regular, ...BODY_SIZE },
   bodyStrong: { fontFamily: semiBold, ...BODY_SIZE },
   secondary: { fontFamily: medium, ...SECONDARY_SIZE },

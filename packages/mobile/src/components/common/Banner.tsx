@@ -37,7 +37,7 @@ export default function Banner({
   icon,
   iconRotationDeg,
   title,
-  titleVariant = 'heading',
+  titleVariant = 'overlayTitle',
   body,
   announcement = [title, body].filter(Boolean).join('. '),
   action,
@@ -68,7 +68,7 @@ export default function Banner({
           </AppText>
           {body !== undefined && (
             <AppText
-              variant={isProminent ? 'body' : 'secondary'}
+              variant={isProminent ? 'body' : 'overlayBody'}
               color={content}
             >
               {body}

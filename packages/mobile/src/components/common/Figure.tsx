@@ -9,7 +9,7 @@ interface FigureProps {
   label: string;
   value: string;
   unit?: string;
-  variant?: 'display' | 'figure' | 'heading';
+  variant?: 'display' | 'figure' | 'overlayTitle';
   color?: ColorName;
 }
 
@@ -39,7 +39,10 @@ export default function Figure({
           </AppText>
         )}
       </View>
-      <AppText variant="secondary" color="textSecondary">
+      <AppText
+        variant={variant === 'overlayTitle' ? 'overlayBody' : 'secondary'}
+        color="textSecondary"
+      >
         {label}
       </AppText>
     </View>

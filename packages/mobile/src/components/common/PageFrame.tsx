@@ -8,6 +8,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/theme';
+import RideBanners from '../ride/RideBanners';
 import IconButton, { type IconButtonProps } from './IconButton';
 
 export interface PageFrameProps {
@@ -39,6 +40,9 @@ export default function PageFrame({
         />
         {action && <IconButton {...action} />}
       </View>
+      <View style={styles.banners}>
+        <RideBanners />
+      </View>
       {children}
     </KeyboardAvoidingView>
   );
@@ -46,6 +50,7 @@ export default function PageFrame({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  banners: { gap: SPACING.s, paddingHorizontal: SPACING.l },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,9 +1,8 @@
-// A row that ends in the platform's switch.
+// A row that ends in the platform's switch. The whole row is the touch target.
 
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { SPACING } from '../../theme/theme';
 import ListRow, { type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
@@ -23,17 +22,25 @@ export default function SwitchRow({
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={isOn}
       titleVariant="body"
+      onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={SPACING.m}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors.white}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isOn}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+            thumbColor={colors.white}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -5,7 +5,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../helpers/numberFormats';
 import { getRideTitle } from '../../helpers/rideTitle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -18,6 +18,9 @@ import Badge from '../common/Badge';
 import ListRow from '../common/ListRow';
 import RideThumbnail from '../drawings/RideThumbnail';
 
+// Larger text needs the thumbnail's width.
+const MAX_FONT_SCALE_WITH_THUMBNAIL = 1.5;
+
 interface RideRowProps {
   ride: Ride;
 }
@@ -25,6 +28,7 @@ interface RideRowProps {
 export default function RideRow({ ride }: RideRowProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   const today = useAppSelector(state => state.device.localDate);
   const uploadPhase = useAppSelector(state =>
@@ -51,7 +55,11 @@ export default function RideRow({ ride }: RideRowProps): ReactNode {
       ]
         .filter(Boolean)
         .join(', ')}
-      leading={<RideThumbnail polyline={ride.polyline} />}
+      leading={
+        fontScale <= MAX_FONT_SCALE_WITH_THUMBNAIL && (
+          <RideThumbnail polyline={ride.polyline} />
+        )
+      }
       title={title}
       subtitle={details.join(' · ')}
       trailing={

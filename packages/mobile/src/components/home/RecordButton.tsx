@@ -11,10 +11,8 @@ import {
   useAppSelector,
   useFormats,
 } from '../../hooks/useAppStore';
-import {
-  selectJoinableWatchRide,
-  selectRide,
-} from '../../store/selectors/recording';
+import { selectRide } from '../../store/selectors/recording';
+import { selectJoinableWatchRide } from '../../store/selectors/watch';
 import { joinWatchRide } from '../../store/thunks/watchSync';
 import Button from '../common/Button';
 import Card from '../common/Card';

@@ -29,18 +29,18 @@ export default function ScoreChip(): ReactNode {
   return (
     <WrappingRow style={[styles.chip, { backgroundColor: colors.surface }]}>
       <Figure
-        variant="heading"
+        variant="overlayTitle"
         color="accent"
         label={t('figures.square')}
         value={showIfLoaded(formatSquare(squareSize))}
       />
       <Figure
-        variant="heading"
+        variant="overlayTitle"
         label={t('figures.tiles')}
         value={showIfLoaded(formatCount(tileCount))}
       />
       <Figure
-        variant="heading"
+        variant="overlayTitle"
         color={todayCount > 0 ? 'highlightText' : 'textPrimary'}
         label={t('common.today')}
         value={showIfLoaded(formatIncrease(todayCount))}

@@ -16,13 +16,15 @@ import {
   type TileWindow,
 } from '../../helpers/map/tileWindow';
 import { useMapCamera } from '../../hooks/useMapCamera';
-import { useMapLayers, type MapContent } from '../../hooks/useMapLayers';
+import type { MapContent } from '../../hooks/useMapGeometries';
+import { useMapLayers } from '../../hooks/useMapLayers';
 import { CONTROL_SIZES, SPACING } from '../../theme/theme';
 import Badge from '../common/Badge';
 import IconButton from '../common/IconButton';
+import StatusBarScrim from '../common/StatusBarScrim';
+import RideBanners from '../ride/RideBanners';
 import MapSheet from './MapSheet';
 import MapSummary from './MapSummary';
-import StatusBarScrim from './StatusBarScrim';
 
 // Used until the sheet has been measured.
 const ESTIMATED_SHEET_HEIGHT = 240;
@@ -36,6 +38,8 @@ interface MapPageProps {
   /** Floating buttons beside the one that recentres. */
   buttons?: ReactNode;
   children: ReactNode;
+  /** Controls that stay in view when the sheet scrolls. */
+  footer?: ReactNode;
   onTilePress?(tileId: TileId): void;
   onRecenter?(): void;
 }
@@ -47,6 +51,7 @@ export default function MapPage({
   header,
   buttons,
   children,
+  footer,
   onTilePress,
   onRecenter,
 }: MapPageProps): ReactNode {
@@ -96,22 +101,31 @@ export default function MapPage({
         ]}
       >
         {header}
-        <MapSummary />
-        <View style={styles.buttons}>
-          {!hasBaseMap && <Badge tone="neutral" label={t('map.noBaseMap')} />}
-          {buttons}
-          <IconButton
-            variant="floating"
-            icon={'center' in focus ? LocateFixed : Scan}
-            label={t('map.recenter')}
-            onPress={() => {
-              recenterCamera(zoomRef.current);
-              onRecenter?.();
-            }}
-          />
+        <RideBanners />
+        {!hasBaseMap && (
+          <View style={styles.status}>
+            <Badge tone="neutral" label={t('map.noBaseMap')} />
+          </View>
+        )}
+        <View style={styles.freeArea}>
+          <MapSummary />
+          <View style={[StyleSheet.absoluteFill, styles.buttons]}>
+            <IconButton
+              variant="floating"
+              icon={'center' in focus ? LocateFixed : Scan}
+              label={t('map.recenter')}
+              onPress={() => {
+                recenterCamera(zoomRef.current);
+                onRecenter?.();
+              }}
+            />
+            {buttons}
+          </View>
         </View>
       </View>
-      <MapSheet onHeightChange={setSheetHeight}>{children}</MapSheet>
+      <MapSheet footer={footer} onHeightChange={setSheetHeight}>
+        {children}
+      </MapSheet>
     </View>
   );
 }
@@ -124,12 +138,12 @@ const styles = StyleSheet.create({
     padding: SPACING.l,
     pointerEvents: 'box-none',
   },
+  freeArea: { flex: 1, pointerEvents: 'box-none' },
+  status: { alignSelf: 'flex-start' },
+  // A column from the bottom right, which continues leftward when it is too tall.
   buttons: {
-    position: 'absolute',
-    right: SPACING.l,
-    bottom: SPACING.l,
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
     gap: SPACING.s,
     pointerEvents: 'box-none',
   },

@@ -1,28 +1,55 @@
-// The persistent bottom sheet over a map. It is as tall as its content, and
-// scrolls when large text makes that too tall.
+// The persistent bottom sheet over a map. It is as tall as its content and can be
+// dragged down. With large text its children scroll above a fixed footer.
 
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/theme';
 import MapSheetBackground from './MapSheetBackground';
 
-const MAX_HEIGHT_RATIO = 0.62;
+const MAX_HEIGHT_RATIO = 0.58;
+
+// The library appends the content's height as the second snap point.
+const COLLAPSED_HEIGHT = 104;
+const SNAP_POINTS = [COLLAPSED_HEIGHT];
+const EXPANDED_INDEX = 1;
 
 interface MapSheetProps {
   children: ReactNode;
+  footer?: ReactNode;
   onHeightChange(height: number): void;
 }
 
 export default function MapSheet({
   children,
+  footer,
   onHeightChange,
 }: MapSheetProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const paddingBottom =
+    Math.max(useSafeAreaInsets().bottom, SPACING.m) + SPACING.xs;
+  const maxHeight = Math.floor(useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  useEffect(() => {
+    if (contentHeight > 0) {
+      onHeightChange(isCollapsed ? COLLAPSED_HEIGHT : contentHeight);
+    }
+  }, [isCollapsed, contentHeight, onHeightChange]);
+
+  function handleContentResize(height: number): void {
+    setContentHeight(Math.ceil(height));
+    if (isCollapsed) {
+      sheetRef.current?.expand();
+    }
+  }
+
   return (
     <BottomSheet
+      ref={sheetRef}
       // The defaults merge all controls into one element with English labels.
       accessible={false}
       accessibilityLabel={null}
@@ -30,29 +57,35 @@ export default function MapSheet({
       handleComponent={null}
       backgroundComponent={MapSheetBackground}
       animateOnMount={false}
-      maxDynamicContentSize={maxHeight}
+      snapPoints={SNAP_POINTS}
+      index={EXPANDED_INDEX}
+      onChange={index => setIsCollapsed(index < EXPANDED_INDEX)}
     >
-      <BottomSheetScrollView>
+      <BottomSheetView>
         <View
-          style={[
-            styles.content,
-            { paddingBottom: Math.max(bottom, SPACING.m) + SPACING.xs },
-          ]}
+          style={[styles.sheet, { maxHeight, paddingBottom }]}
           onLayout={event =>
-            onHeightChange(Math.min(event.nativeEvent.layout.height, maxHeight))
+            handleContentResize(event.nativeEvent.layout.height)
           }
         >
-          {children}
+          <ScrollView
+            scrollEnabled={contentHeight >= maxHeight}
+            contentContainerStyle={styles.section}
+          >
+            {children}
+          </ScrollView>
+          {footer !== undefined && <View style={styles.section}>{footer}</View>}
         </View>
-      </BottomSheetScrollView>
+      </BottomSheetView>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  sheet: {
     gap: SPACING.m,
+    minHeight: COLLAPSED_HEIGHT + SPACING.l,
     paddingTop: SPACING.l + SPACING.xs,
-    paddingHorizontal: SPACING.l,
   },
+  section: { gap: SPACING.m, paddingHorizontal: SPACING.l },
 });

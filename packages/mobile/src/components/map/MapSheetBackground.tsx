@@ -1,10 +1,10 @@
-// The rounded surface behind the content of the map sheet.
+// The rounded surface of the map sheet, with its drag handle.
 
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { FLOATING_SHADOW, RADII } from '../../theme/theme';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/theme';
 
 export default function MapSheetBackground({
   style,
@@ -13,7 +13,11 @@ export default function MapSheetBackground({
   return (
     <View
       style={[style, styles.background, { backgroundColor: colors.surface }]}
-    />
+    >
+      <View
+        style={[styles.handle, { backgroundColor: colors.progressTrack }]}
+      />
+    </View>
   );
 }
 
@@ -23,5 +27,12 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.xl,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.s,
+    borderRadius: RADII.round,
   },
 });

@@ -20,11 +20,11 @@ interface LiveFiguresProps {
 }
 
 /** Keeps the stopwatch running between two fixes. */
-function getElapsedMs({ totals }: ActiveRide, nowMs: number): number {
-  const sinceLastFixMs =
-    totals.isSegmentOpen && totals.lastPoint
-      ? nowMs - totals.lastPoint.timeMs
-      : 0;
+function getElapsedMs(
+  { totals, lastFixAtMs }: ActiveRide,
+  nowMs: number
+): number {
+  const sinceLastFixMs = totals.isSegmentOpen ? nowMs - lastFixAtMs : 0;
   return totals.durationMs + Math.max(0, sinceLastFixMs);
 }
 

@@ -8,6 +8,7 @@ import MapPage from '../map/MapPage';
 
 interface RideMapPageProps extends Omit<MappedRide, 'ride'> {
   header?: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -15,6 +16,7 @@ export default function RideMapPage({
   lineParts,
   newTileIds,
   header,
+  footer,
   children,
 }: RideMapPageProps): ReactNode {
   const homeFocus = useHomeFocus();
@@ -27,6 +29,7 @@ export default function RideMapPage({
       content={{ trackParts: lineParts, newTileIds }}
       focus={rideFocus ?? homeFocus}
       header={header}
+      footer={footer}
     >
       {children}
     </MapPage>

@@ -11,6 +11,7 @@ import {
   selectRide,
   selectUnclaimedCountAhead,
 } from '../../store/selectors/recording';
+import { selectHasLoadedTiles } from '../../store/selectors/tiles';
 import { SPACING } from '../../theme/theme';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -32,6 +33,7 @@ export default function RouteFollowPanel({
     state => selectRide(state)?.signal === 'good'
   );
   const progressM = useAppSelector(state => state.guidance.progress.progressM);
+  const hasLoadedTiles = useAppSelector(selectHasLoadedTiles);
   const unclaimedCount = useAppSelector(selectUnclaimedCountAhead);
   const lengthM = getRouteLengthM(route.line);
   return (
@@ -43,7 +45,7 @@ export default function RouteFollowPanel({
               distance: formatDistance(lengthM - progressM).text,
             })}
           </AppText>
-          {hasSignal ? (
+          {hasSignal && hasLoadedTiles ? (
             <Badge
               tone={unclaimedCount > 0 ? 'highlight' : 'neutral'}
               icon={SquareDashed}

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FollowedRoute } from '../../helpers/followedRoute';
-import { formatSquare } from '../../helpers/numberFormats';
+import { formatSquare, UNKNOWN_VALUE } from '../../helpers/numberFormats';
 import { useAppSelector, useFormats } from '../../hooks/useAppStore';
 import { useRouteGainText } from '../../hooks/useRouteGainText';
 import {
   selectSquareAfterRoute,
   selectUnclaimedRouteTileIds,
 } from '../../store/selectors/recording';
+import { selectHasLoadedTiles } from '../../store/selectors/tiles';
 import AppText from '../common/AppText';
 import Figure from '../common/Figure';
 import WrappingRow from '../common/WrappingRow';
@@ -25,6 +26,7 @@ export default function RouteOverviewPanel({
 }: RouteOverviewPanelProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatIncrease } = useFormats();
+  const hasLoadedTiles = useAppSelector(selectHasLoadedTiles);
   const unclaimedTileIds = useAppSelector(selectUnclaimedRouteTileIds);
   const squareSize = useAppSelector(selectSquareAfterRoute)?.size ?? 0;
   const gainText = useRouteGainText(unclaimedTileIds);
@@ -47,12 +49,16 @@ export default function RouteOverviewPanel({
         />
         <Figure
           label={t('figures.newTiles')}
-          value={formatIncrease(unclaimedTileIds.length)}
+          value={
+            hasLoadedTiles
+              ? formatIncrease(unclaimedTileIds.length)
+              : UNKNOWN_VALUE
+          }
           color="highlightText"
         />
         <Figure
           label={t('figures.squareAfter')}
-          value={formatSquare(squareSize)}
+          value={hasLoadedTiles ? formatSquare(squareSize) : UNKNOWN_VALUE}
           color="accent"
         />
       </WrappingRow>

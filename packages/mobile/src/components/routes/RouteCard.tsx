@@ -12,7 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useFormats } from '../../hooks/useAppStore';
 import { useRouteGainText } from '../../hooks/useRouteGainText';
-import { selectClaimedTiles } from '../../store/selectors/tiles';
+import {
+  selectClaimedTiles,
+  selectHasLoadedTiles,
+} from '../../store/selectors/tiles';
 import { SPACING } from '../../theme/theme';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -24,28 +27,31 @@ import RouteDrawing from '../drawings/RouteDrawing';
 
 interface RouteCardProps {
   route: RouteSummary;
+  isOpening: boolean;
   onOpen(): void;
   onDelete(): void;
 }
 
 export default function RouteCard({
   route,
+  isOpening,
   onOpen,
   onDelete,
 }: RouteCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormats();
+  const hasLoadedTiles = useAppSelector(selectHasLoadedTiles);
   const claimedTiles = useAppSelector(selectClaimedTiles);
   const unclaimedTileIds = route.tiles
     .map(([x, y]) => getTileId(x, y))
-    .filter(tileId => !claimedTiles.has(tileId));
+    .filter(tileId => hasLoadedTiles && !claimedTiles.has(tileId));
   const gainText = useRouteGainText(unclaimedTileIds);
   const sourceName =
     route.source === 'gpx' ? t('routes.gpxFile') : PLATFORM_NAMES[route.source];
   return (
     <View style={styles.item}>
       <Card>
-        <Touchable onPress={onOpen}>
+        <Touchable disabled={isOpening} aria-busy={isOpening} onPress={onOpen}>
           <RouteDrawing
             polyline={route.polyline}
             claimedTiles={claimedTiles}
@@ -63,11 +69,15 @@ export default function RouteCard({
                 </AppText>
               )}
             </View>
-            <Badge
-              tone={unclaimedTileIds.length > 0 ? 'highlight' : 'neutral'}
-              icon={SquareDashed}
-              label={t('routes.unclaimed', { count: unclaimedTileIds.length })}
-            />
+            {hasLoadedTiles && (
+              <Badge
+                tone={unclaimedTileIds.length > 0 ? 'highlight' : 'neutral'}
+                icon={SquareDashed}
+                label={t('routes.unclaimed', {
+                  count: unclaimedTileIds.length,
+                })}
+              />
+            )}
           </WrappingRow>
         </Touchable>
       </Card>

@@ -15,7 +15,7 @@ import {
   disableHealthField,
   enableHealthField,
 } from '../../store/thunks/account';
-import { reportError } from '../../store/thunks/alerts';
+import { reportError } from '../../store/thunks/failures';
 import { ICON_SIZES } from '../../theme/theme';
 import AppIcon from '../common/AppIcon';
 import Card from '../common/Card';

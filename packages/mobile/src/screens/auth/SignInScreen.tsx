@@ -14,6 +14,7 @@ import LinkSentPanel from '../../components/auth/LinkSentPanel';
 import SignInForm from '../../components/auth/SignInForm';
 import AppText from '../../components/common/AppText';
 import Badge from '../../components/common/Badge';
+import StatusBarScrim from '../../components/common/StatusBarScrim';
 import Touchable from '../../components/common/Touchable';
 import Logo from '../../components/drawings/Logo';
 import SignInArtwork from '../../components/drawings/SignInArtwork';
@@ -70,6 +71,7 @@ export default function SignInScreen(): ReactNode {
           </AppText>
         </Touchable>
       </ScrollView>
+      <StatusBarScrim />
     </KeyboardAvoidingView>
   );
 }

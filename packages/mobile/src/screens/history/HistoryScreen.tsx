@@ -19,7 +19,7 @@ import {
   selectVisibleRideList,
 } from '../../store/selectors/history';
 import { filterHistory, loadNextHistoryPage } from '../../store/thunks/history';
-import { retryAndSync } from '../../store/thunks/refresh';
+import { retryAndSync } from '../../store/thunks/sync';
 
 export default function HistoryScreen({
   navigation,

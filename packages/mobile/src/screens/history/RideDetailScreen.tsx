@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
 import DeleteDialog from '../../components/common/DeleteDialog';
+import ErrorCallout from '../../components/common/ErrorCallout';
 import LoadingState from '../../components/common/LoadingState';
 import Page from '../../components/common/Page';
 import StaleDataCallout from '../../components/common/StaleDataCallout';
@@ -68,7 +69,11 @@ export default function RideDetailScreen({
       </WrappingRow>
       <RideFigures ride={ride} />
       <UploadCallout rideId={ride.id} />
-      {errorCode && <StaleDataCallout onRetry={reloadDetail} />}
+      {errorCode === 'not_found' ? (
+        <ErrorCallout errorCode={errorCode} />
+      ) : (
+        errorCode && <StaleDataCallout onRetry={reloadDetail} />
+      )}
       <Button
         variant="dangerNeutral"
         size="regular"

@@ -22,7 +22,7 @@ import {
   useGetConnectionsQuery,
   useGetImportJobsQuery,
 } from '../../store/serverQueries';
-import { reportError } from '../../store/thunks/alerts';
+import { reportError } from '../../store/thunks/failures';
 import { pickAndImportFiles } from '../../store/thunks/imports';
 
 export default function ImportScreen(): ReactNode {

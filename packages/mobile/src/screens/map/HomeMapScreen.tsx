@@ -1,15 +1,13 @@
 // The home screen: claimed tiles, the square and the next square on the map.
 
 import type { TileId } from '@quadrello/shared';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import HomeHeader from '../../components/home/HomeHeader';
 import HomePanel from '../../components/home/HomePanel';
 import TilePanel from '../../components/home/TilePanel';
 import MapPage from '../../components/map/MapPage';
-import RideStatusBanner from '../../components/ride/RideStatusBanner';
-import TileAlertBanner from '../../components/ride/TileAlertBanner';
 import { createContentFocus } from '../../helpers/map/camera';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useHomeFocus } from '../../hooks/useHomeFocus';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,7 +21,6 @@ export default function HomeMapScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Map'>): ReactNode {
-  const isFocused = useIsFocused();
   const rideId = useAppSelector(state => selectRide(state)?.id);
   const newTileIds = useAppSelector(selectTodayTileIds);
   const targetTileIds = useAppSelector(selectNextSquare)?.missingTileIds;
@@ -33,6 +30,9 @@ export default function HomeMapScreen({
     () => params?.focus && createContentFocus([], targetTileIds ?? []),
     [params, targetTileIds]
   );
+
+  const closeTilePanel = (): void => setSelectedTileId(undefined);
+  useAndroidBack(selectedTileId === undefined ? undefined : closeTilePanel);
 
   // Shows a ride that was recovered at start or joined from the watch.
   useEffect(() => {
@@ -46,13 +46,7 @@ export default function HomeMapScreen({
       content={{ newTileIds, targetTileIds, selectedTileId }}
       focus={requestedFocus ?? homeFocus}
       focusKey={params}
-      header={
-        <>
-          <HomeHeader />
-          {isFocused && <RideStatusBanner />}
-          {isFocused && <TileAlertBanner />}
-        </>
-      }
+      header={<HomeHeader />}
       onTilePress={tileId =>
         setSelectedTileId(tileId === selectedTileId ? undefined : tileId)
       }
@@ -61,10 +55,7 @@ export default function HomeMapScreen({
       {selectedTileId === undefined ? (
         <HomePanel />
       ) : (
-        <TilePanel
-          tileId={selectedTileId}
-          onClose={() => setSelectedTileId(undefined)}
-        />
+        <TilePanel tileId={selectedTileId} onClose={closeTilePanel} />
       )}
     </MapPage>
   );

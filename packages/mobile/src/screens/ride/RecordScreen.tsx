@@ -8,13 +8,10 @@ import MapBackButton from '../../components/map/MapBackButton';
 import MapPage from '../../components/map/MapPage';
 import EndGuidanceButton from '../../components/ride/EndGuidanceButton';
 import GuidanceBanner from '../../components/ride/GuidanceBanner';
-import LocationProblemDialog from '../../components/ride/LocationProblemDialog';
 import RecordPanel from '../../components/ride/RecordPanel';
 import RideControls from '../../components/ride/RideControls';
-import RideStatusBanner from '../../components/ride/RideStatusBanner';
 import RouteFollowPanel from '../../components/ride/RouteFollowPanel';
 import RouteOverviewPanel from '../../components/ride/RouteOverviewPanel';
-import TileAlertBanner from '../../components/ride/TileAlertBanner';
 import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -45,31 +42,23 @@ export default function RecordScreen(): ReactNode {
       content={content}
       focus={focus}
       focusKey={isRecording}
-      header={
-        <>
-          {!hasRide && <MapBackButton />}
-          {isRecording && <GuidanceBanner />}
-          <RideStatusBanner />
-          <TileAlertBanner />
-        </>
-      }
+      header={hasRide ? isRecording && <GuidanceBanner /> : <MapBackButton />}
+      footer={<RideControls />}
       buttons={
         hasRide && (
           <>
-            {route && <EndGuidanceButton />}
             <IconButton
               variant="floating"
               icon={ChevronDown}
               label={t('record.minimize')}
               onPress={navigation.popToTop}
             />
+            {route && <EndGuidanceButton />}
           </>
         )
       }
     >
       {route ? <RoutePanel route={route} /> : <RecordPanel />}
-      <RideControls />
-      <LocationProblemDialog />
     </MapPage>
   );
 }

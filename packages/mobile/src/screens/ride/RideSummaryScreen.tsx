@@ -10,7 +10,6 @@ import RideFigures from '../../components/ride/RideFigures';
 import RideHeading from '../../components/ride/RideHeading';
 import RideMapPage from '../../components/ride/RideMapPage';
 import RideResultCard from '../../components/ride/RideResultCard';
-import RideStatusBanner from '../../components/ride/RideStatusBanner';
 import { getRideFields, type ActiveRide } from '../../helpers/activeRide';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectRideNewTileIds } from '../../store/selectors/tiles';
@@ -32,23 +31,24 @@ export default function RideSummaryScreen({
     <RideMapPage
       lineParts={ride.line.parts}
       newTileIds={newTileIds}
-      header={<RideStatusBanner />}
+      footer={
+        <View>
+          <Button
+            label={t('summary.save')}
+            onPress={() => dispatch(saveRide())}
+          />
+          <Button
+            variant="dangerText"
+            size="regular"
+            label={t('summary.discard')}
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        </View>
+      }
     >
       <RideHeading ride={rideFields} />
       <RideResultCard />
       <RideFigures ride={rideFields} />
-      <View>
-        <Button
-          label={t('summary.save')}
-          onPress={() => dispatch(saveRide())}
-        />
-        <Button
-          variant="dangerText"
-          size="regular"
-          label={t('summary.discard')}
-          onPress={() => setIsConfirmingDiscard(true)}
-        />
-      </View>
       {isConfirmingDiscard && (
         <Dialog
           icon={Trash2}

@@ -14,8 +14,9 @@ import RouteSources from '../../components/routes/RouteSources';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../navigation/types';
-import { reportError } from '../../store/thunks/alerts';
+import { reportError } from '../../store/thunks/failures';
 import {
+  closeUnusedRoute,
   deleteSavedRoute,
   openRoute,
   refreshRoutes,
@@ -28,6 +29,7 @@ export default function RoutesScreen({
   const dispatch = useAppDispatch();
   const { data: routes, errorCode } = useAppSelector(state => state.routes);
   const [routeToDelete, setRouteToDelete] = useState<RouteSummary | null>(null);
+  const [openingRouteId, setOpeningRouteId] = useState<string | null>(null);
   const refresh = useAsyncAction();
   const reloadRoutes = (): Promise<void> => refresh.runThunk(refreshRoutes());
 
@@ -35,11 +37,19 @@ export default function RoutesScreen({
     void dispatch(refreshRoutes());
   }, [dispatch]);
 
-  function followRoute(routeId: string): void {
-    dispatch(openRoute(routeId)).then(
-      () => navigation.navigate('Ride'),
-      error => dispatch(reportError(error))
-    );
+  async function followRoute(routeId: string): Promise<void> {
+    setOpeningRouteId(routeId);
+    try {
+      await dispatch(openRoute(routeId));
+      if (navigation.isFocused()) {
+        navigation.navigate('Ride');
+      } else {
+        dispatch(closeUnusedRoute());
+      }
+    } catch (error) {
+      dispatch(reportError(error));
+    }
+    setOpeningRouteId(null);
   }
 
   return (
@@ -67,6 +77,7 @@ export default function RoutesScreen({
         renderItem={({ item }) => (
           <RouteCard
             route={item}
+            isOpening={item.id === openingRouteId}
             onOpen={() => followRoute(item.id)}
             onDelete={() => setRouteToDelete(item)}
           />

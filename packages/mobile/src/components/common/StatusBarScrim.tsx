@@ -1,4 +1,4 @@
-// Fades the map behind the status bar, so that its labels do not cross the clock.
+// Fades what lies behind the status bar, so that the clock stays legible.
 
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,14 +9,14 @@ import { SPACING } from '../../theme/theme';
 
 export default function StatusBarScrim(): ReactNode {
   const gradientId = useId();
-  const color = useTheme().colors.screenBackground;
+  const color = useTheme().colors.surface;
   const height = useSafeAreaInsets().top + SPACING.l;
   return (
     <View aria-hidden style={styles.scrim}>
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.4} stopColor={color} stopOpacity={0.88} />
+            <Stop offset={0.55} stopColor={color} stopOpacity={0.88} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
