@@ -74,20 +74,20 @@ function getUncoveredRuns(
 /** Ends the segment at each gap that a watch run fills, so it counts once. */
 function splitAtWatchRuns(
   phoneSegment: TrackSegment,
-  watchRuns: readonly TrackSegment[]
+  sortedRunStarts: readonly TrackPoint[]
 ): TrackSegment[] {
-  const segments: TrackSegment[] = [[]];
-  let previousTimeMs = Infinity;
+  const segments: TrackSegment[] = [];
+  let previousRunCount = -1;
   for (const point of phoneSegment) {
-    const isGapFilled = watchRuns.some(
-      ([runStart]) =>
-        runStart.timeMs > previousTimeMs && runStart.timeMs < point.timeMs
+    const earlierRunCount = findFirstIndex(
+      sortedRunStarts.length,
+      index => sortedRunStarts[index].timeMs > point.timeMs
     );
-    if (isGapFilled) {
+    if (earlierRunCount !== previousRunCount) {
       segments.push([]);
     }
     segments[segments.length - 1].push(point);
-    previousTimeMs = point.timeMs;
+    previousRunCount = earlierRunCount;
   }
   return segments;
 }
@@ -104,10 +104,11 @@ export function mergeTracks(
   const watchRuns = watchSegments.flatMap(segment =>
     getUncoveredRuns(segment, sortedPhonePoints)
   );
+  const sortedRunStarts = sortByTime(watchRuns.map(run => run[0]));
   const baseSegments = attachHeartRate(
     phoneSegments,
     watchSegments.flat()
-  ).flatMap(segment => splitAtWatchRuns(segment, watchRuns));
+  ).flatMap(segment => splitAtWatchRuns(segment, sortedRunStarts));
   return [...baseSegments, ...watchRuns].sort(
     (a, b) => a[0].timeMs - b[0].timeMs
   );
