@@ -28,7 +28,7 @@ export function createTilesRouter({ database }: AppContext): Router {
     const user = getSessionUser(response);
     const claimedTiles = await getClaimedTiles(database, user.id);
     const entityTag = computeEntityTag(claimedTiles);
-    response.set({ ETag: entityTag, 'Cache-Control': 'private, no-cache' });
+    response.set('ETag', entityTag);
     // Not request.fresh: fetch() adds "no-cache" to each conditional request.
     if (request.get('If-None-Match') === entityTag) {
       response.sendStatus(304);

@@ -43,6 +43,10 @@ describe('GET /tiles', () => {
       .expect(304);
   });
 
+  it("keeps the set out of the client's HTTP cache", async () => {
+    await user.api.get('/tiles').expect('Cache-Control', 'no-store');
+  });
+
   it('returns the new set for an outdated ETag', async () => {
     const { headers } = await user.api.get('/tiles');
     await uploadRide(user);
