@@ -6,14 +6,24 @@ import { ANDROID_NOTIFICATION_DEFAULTS } from './androidNotificationDefaults';
 
 const ALERT_ID = 'alert';
 
-export async function showAlert(content: NotificationContent): Promise<void> {
-  // Renames an existing channel, and does nothing on iOS.
+let createdChannelName: string | null = null;
+
+/** Renames an existing channel, and does nothing on iOS. */
+async function createChannel(name: string): Promise<void> {
   await notifee.createChannel({
     id: ALERT_ID,
-    name: content.channelName,
+    name,
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
+  createdChannelName = name;
+}
+
+export async function showAlert(content: NotificationContent): Promise<void> {
+  // An await delays the alert until the caller has computed the next square.
+  if (content.channelName !== createdChannelName) {
+    await createChannel(content.channelName);
+  }
   await notifee.displayNotification({
     id: ALERT_ID,
     title: content.title,

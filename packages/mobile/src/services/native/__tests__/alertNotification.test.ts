@@ -35,3 +35,13 @@ it('posts under a fixed id, so that it replaces the last alert', async () => {
     })
   );
 });
+
+it('posts before the caller continues once the channel exists', async () => {
+  await showAlert(CONTENT);
+
+  void showAlert({ ...CONTENT, title: 'Second tile' });
+
+  expect(notifee.displayNotification).toHaveBeenLastCalledWith(
+    expect.objectContaining({ title: 'Second tile' })
+  );
+});
