@@ -2,8 +2,8 @@
 
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { createOperationQueue } from '../../helpers/operationQueue';
 import type { FileSystem } from '../device';
-import { createOperationQueue } from './operationQueue';
 
 const { fs } = BlobUtil;
 const DATA_DIRECTORY = `${fs.dirs.DocumentDir}/data`;

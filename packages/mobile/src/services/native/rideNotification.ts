@@ -1,12 +1,12 @@
 // Orders the calls to the platform's ongoing ride notification.
 
+import { createOperationQueue } from '../../helpers/operationQueue';
 import type { NotificationService } from '../device';
 import {
   startOngoingNotification,
   stopOngoingNotification,
   updateOngoingNotification,
 } from './ongoingNotification';
-import { createOperationQueue } from './operationQueue';
 import { appLifecycle } from './system';
 
 // An update that completed after a stop would start Android's service again.

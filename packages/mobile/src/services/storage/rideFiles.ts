@@ -1,5 +1,6 @@
 // One append-only file per ride, from Start until the server has the ride.
 
+import { createOperationQueue } from '../../helpers/operationQueue';
 import type { FileSystem } from '../device';
 import { getRideDirectory } from './paths';
 import {
@@ -23,7 +24,7 @@ function getRidePath({ id, userId }: RideKey): string {
 export class RideFiles {
   /** By path, the text of failed appends. The next append retries it. */
   private readonly unwrittenTexts = new Map<string, string>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createOperationQueue();
 
   constructor(private readonly fileSystem: FileSystem) {}
 
@@ -71,13 +72,7 @@ export class RideFiles {
     });
   }
 
-  async waitUntilIdle(): Promise<void> {
-    await Promise.allSettled([this.lastOperation]);
-  }
-
-  private enqueueOperation<T>(operation: () => Promise<T>): Promise<T> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
+  waitUntilIdle(): Promise<void> {
+    return this.enqueueOperation(() => Promise.resolve());
   }
 }
