@@ -3,14 +3,14 @@
 import {
   accumulateTrack,
   addTrackPoint,
-  filterPoint,
+  EMPTY_TRACK_TOTALS,
+  isRideUnderway,
   type Ride,
   type TileId,
   type TileVisit,
   type TrackPoint,
   type TrackTotals,
 } from '@quadrello/shared';
-import type { LocationFix } from '../services/device';
 import type { StoredRide } from '../services/storage/rideRecords';
 import { buildTrackLine, extendTrackLine, type TrackLine } from './trackLine';
 
@@ -32,56 +32,50 @@ export interface ActiveRide {
   line: TrackLine;
   signal: 'searching' | 'good' | 'lost';
   speedMps: number;
+  /** The phone's time at the last point, whose own time can be GPS time. */
+  lastFixAtMs: number;
 }
 
-type RideSeed = Omit<StoredRide, 'routeId' | 'heartRates' | 'uploadStatus'>;
-
-/** Returns a ride that was underway as paused, and any other as finished. */
-export function restoreActiveRide(
-  userId: string,
-  stored: RideSeed
-): ActiveRide {
-  const isRecovered = stored.state === 'recording' || stored.state === 'paused';
-  return {
-    id: stored.id,
-    userId,
-    jointId: stored.jointId,
-    state: isRecovered ? 'paused' : 'finished',
-    stateChangedAtMs: stored.stateChangedAtMs,
-    isRecovered,
-    title: stored.title,
-    ...accumulateTrack(stored.segments),
-    line: buildTrackLine(stored.segments),
-    signal: 'searching',
-    speedMps: 0,
-  };
-}
+/**
+ * The `stateChangedAtMs` of a pause that the rider did not choose. A state this
+ * old never carries to the watch.
+ */
+export const FORCED_PAUSE_TIME_MS = 0;
 
 export function createActiveRide(
   fields: Pick<ActiveRide, 'id' | 'userId' | 'jointId' | 'stateChangedAtMs'>
 ): ActiveRide {
   return {
-    ...restoreActiveRide(fields.userId, {
-      ...fields,
-      state: 'paused',
-      title: '',
-      segments: [],
-    }),
+    ...fields,
     state: 'recording',
     isRecovered: false,
+    title: '',
+    totals: EMPTY_TRACK_TOTALS,
+    tileVisits: [],
+    line: buildTrackLine([]),
+    signal: 'searching',
+    speedMps: 0,
+    lastFixAtMs: 0,
   };
 }
 
-/** Returns null for a fix that is filtered out, stale or out of order. */
-export function acceptFix(
-  ride: ActiveRide,
-  fix: LocationFix
-): TrackPoint | null {
-  const { timeMs, lat, lon, accuracyM } = fix;
-  const isCurrent =
-    timeMs >= ride.stateChangedAtMs &&
-    timeMs > (ride.totals.lastPoint?.timeMs ?? 0);
-  return isCurrent ? filterPoint({ timeMs, lat, lon, accuracyM }) : null;
+/** Returns a ride that was underway as paused, and any other as finished. */
+export function restoreActiveRide(
+  userId: string,
+  stored: StoredRide
+): ActiveRide {
+  const { id, jointId, state, title, segments } = stored;
+  const isRecovered = isRideUnderway(state);
+  const stateChangedAtMs =
+    state === 'recording' ? FORCED_PAUSE_TIME_MS : stored.stateChangedAtMs;
+  return {
+    ...createActiveRide({ id, userId, jointId, stateChangedAtMs }),
+    ...accumulateTrack(segments),
+    state: isRecovered ? 'paused' : 'finished',
+    isRecovered,
+    title,
+    line: buildTrackLine(segments),
+  };
 }
 
 /** `visitedTileIds` are the tiles of `ride.tileVisits`. */

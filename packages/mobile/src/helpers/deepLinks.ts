@@ -8,7 +8,7 @@ import {
   type Platform,
 } from '@quadrello/shared';
 
-export type DeepLink =
+type DeepLink =
   | { type: 'signIn'; token: string }
   | { type: 'connection'; platform: Platform; parameters: URLSearchParams };
 

@@ -14,12 +14,12 @@ const MIN_GRID_SPACING = 5;
 const MIN_EXTENT_TILES = 0.01;
 
 /** The part of tile space that a drawing shows. */
-export interface DrawingFrame extends TileRectangle {
+interface DrawingFrame extends TileRectangle {
   /** The side of a tile in SVG units. */
   tileSize: number;
 }
 
-export interface DrawingSize {
+interface DrawingSize {
   width: number;
   height: number;
   padding: number;

@@ -24,7 +24,7 @@ const UNIT_SYSTEMS = {
 /** Shown in place of a figure that is not known yet. */
 export const UNKNOWN_VALUE = '–';
 
-export interface Quantity {
+interface Quantity {
   value: string;
   unit: string;
   /** Value and unit, joined by a no-break space. */

@@ -1,6 +1,7 @@
 // Builds the health-store workout of a ride from the fields that the user chose.
 
 import {
+  HEALTH_SAVE_FIELDS,
   summarizeTrack,
   stripHeartRate,
   type HealthSaveField,
@@ -74,4 +75,15 @@ export function buildWorkout(
     );
   }
   return workout;
+}
+
+/** Returns the fields whose write access `workout` needs. */
+export function getWorkoutFields(workout: Workout): HealthSaveField[] {
+  const valuesByField: Record<HealthSaveField, unknown> = {
+    workout,
+    route: workout.route,
+    heartRate: workout.heartRates,
+    calories: workout.activeKilocalories,
+  };
+  return HEALTH_SAVE_FIELDS.filter(field => valuesByField[field] !== undefined);
 }

@@ -5,8 +5,8 @@ import { isImportActive, type ImportJob } from '@quadrello/shared';
 import type { DeviceServices, Unsubscribe } from './device';
 import type { PushChannel, PushMessage } from './pushChannel';
 
-export const ACTIVE_POLL_INTERVAL_MS = 3000;
-export const IDLE_POLL_INTERVAL_MS = 30_000;
+const ACTIVE_POLL_INTERVAL_MS = 3000;
+const IDLE_POLL_INTERVAL_MS = 30_000;
 
 export class PollingPushChannel implements PushChannel {
   private readonly listeners = new Set<(message: PushMessage) => void>();

@@ -9,7 +9,7 @@ import { createLogMiddleware } from './logMiddleware';
 import { createPersistConfig } from './persistence';
 import { rootReducer } from './rootReducer';
 import { serverQueries } from './serverQueries';
-import { reportStorageFailure } from './thunks/alerts';
+import { reportStorageFailure } from './thunks/failures';
 import { startApp } from './thunks/startup';
 import type { AppDispatch, RootState } from './types';
 

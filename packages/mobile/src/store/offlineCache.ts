@@ -11,7 +11,7 @@ import { selectIsSessionOpen, selectUserId } from './selectors/settings';
 import { historySlice } from './slices/history';
 import { routesSlice } from './slices/routes';
 import { tilesSlice, type ServerTiles } from './slices/tiles';
-import { reportStorageFailure } from './thunks/alerts';
+import { reportStorageFailure } from './thunks/failures';
 import type { AsyncAppThunk, EffectContext } from './types';
 
 const TILES_FILE = 'tiles.json';

@@ -22,7 +22,7 @@ jest.useFakeTimers({
   doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
 });
 
-export class TestPhone {
+class TestPhone {
   backend = new FakeBackend(() => this.device.clock.getTimeMs());
 
   get state() {
@@ -71,7 +71,7 @@ export class TestPhone {
 
   async dispatchAction(action) {
     const result = this.store.dispatch(action);
-    await Promise.all([result, this.waitUntilIdle()]);
+    await Promise.allSettled([result, this.waitUntilIdle()]);
     return result;
   }
 
@@ -109,14 +109,21 @@ export class TestPhone {
     await this.setOnline(true);
   }
 
-  /** Delivers `points` from one second from now, advancing the clock. */
-  async playPoints(points) {
+  /**
+   * Delivers `points` from one second from now, advancing the clock.
+   * `fixTimeOffsetMs` is the receiver's time minus the phone's.
+   */
+  async playPoints(points, fixTimeOffsetMs = 0) {
     const { clock, location } = this.device;
     points.forEach((point, index) => {
       clock.advanceTime(
         index === 0 ? 1000 : point.timeMs - points[index - 1].timeMs
       );
-      location.emitFix({ speedMps: null, ...point, timeMs: clock.getTimeMs() });
+      location.emitFix({
+        speedMps: null,
+        ...point,
+        timeMs: clock.getTimeMs() + fixTimeOffsetMs,
+      });
     });
     await this.waitUntilIdle();
   }

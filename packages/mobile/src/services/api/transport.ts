@@ -9,7 +9,7 @@ export const BASE_TIMEOUT_MS = 20_000;
 const MIN_UPLOAD_BYTES_PER_MS = 10;
 const RESPONSE_BODY_TIMEOUT_MS = 120_000;
 
-export interface TextRequest {
+interface TextRequest {
   method: string;
   headers: Record<string, string>;
   body?: string;

@@ -29,7 +29,7 @@ export type * from './subscription';
 export type * from './system';
 export type * from './watchConnection';
 
-export interface BuildInfo {
+interface BuildInfo {
   /** The server's PUBLIC_URL, without a trailing slash. */
   serverUrl: string;
   appVersion: string;

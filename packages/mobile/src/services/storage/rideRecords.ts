@@ -1,10 +1,11 @@
 // The ride file format: an append-only log with one JSON record per line.
 
-import type {
-  HeartRateSample,
-  LiveRideState,
-  TrackPoint,
-  TrackSegment,
+import {
+  countPoints,
+  type HeartRateSample,
+  type LiveRideState,
+  type TrackPoint,
+  type TrackSegment,
 } from '@quadrello/shared';
 import { parseJson } from '../../helpers/json';
 import type { ErrorCode } from '../api/apiError';
@@ -41,6 +42,8 @@ export interface StoredRide {
   stateChangedAtMs: number;
   title: string;
   routeId: string | null;
+  /** The number of points that were recorded before the route was chosen. */
+  routeStartIndex: number;
   segments: TrackSegment[];
   heartRates: HeartRateSample[];
   uploadStatus: UploadStatus;
@@ -69,6 +72,7 @@ function applyRecord(ride: StoredRide, record: RideRecord): void {
       break;
     case 'route':
       ride.routeId = record.routeId;
+      ride.routeStartIndex = countPoints(ride.segments);
       break;
     case 'title':
       ride.title = record.title;
@@ -103,6 +107,7 @@ export function parseRideFile(rideId: string, text: string): StoredRide {
     stateChangedAtMs: 0,
     title: '',
     routeId: null,
+    routeStartIndex: 0,
     segments: [[]],
     heartRates: [],
     uploadStatus: INITIAL_UPLOAD_STATUS,

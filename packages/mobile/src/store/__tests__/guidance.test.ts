@@ -8,7 +8,7 @@ import {
   serveRoute,
 } from '../../__tests__/support/tracks';
 import { selectUnclaimedRouteTileIds } from '../selectors/recording';
-import { openRoute, refreshRoutes } from '../thunks/routes';
+import { closeRoute, openRoute, refreshRoutes } from '../thunks/routes';
 
 let phone;
 let route;
@@ -56,4 +56,12 @@ it('keeps the route of a recovered ride', async () => {
     route: { id: route.id },
     progress: { status: 'onRoute' },
   });
+});
+
+it('recovers no progress from points before the route was opened', async () => {
+  await phone.dispatchAction(closeRoute());
+  await phone.startRide(ROW_TRACK);
+  await phone.dispatchAction(openRoute(route.id));
+  await phone.launchApp(disconnectDevice);
+  expect(phone.state.guidance.progress.progressM).toBe(0);
 });

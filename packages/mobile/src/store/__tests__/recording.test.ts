@@ -1,3 +1,4 @@
+import { summarizeTrack } from '@quadrello/shared';
 import { createSignedInPhone } from '../../__tests__/support/testPhone';
 import { ROW_TRACK } from '../../__tests__/support/tracks';
 import { SIGNAL_TIMEOUT_MS } from '../effects/recording';
@@ -79,6 +80,13 @@ describe('a fix', () => {
     expect(phone.state.recording.ride.totals.lastPoint).toBeNull();
   });
 
+  it('is dropped when the receiver repeats an old one', async () => {
+    await phone.startRide(ROW_TRACK);
+    const { totals } = phone.state.recording.ride;
+    phone.device.location.emitFix(totals.firstPoint);
+    expect(phone.state.recording.ride.totals).toEqual(totals);
+  });
+
   it('is dropped when its accuracy exceeds 50 m', async () => {
     await phone.startRide([{ ...ROW_TRACK[0], accuracyM: 51 }]);
     expect(phone.state.recording.ride.totals.lastPoint).toBeNull();
@@ -89,6 +97,29 @@ describe('a fix', () => {
     await phone.dispatchAction(pauseRide());
     await phone.startRide([ROW_TRACK[1]]);
     expect(phone.state.recording.ride.totals.distanceM).toBe(0);
+  });
+});
+
+describe("the phone's clock", () => {
+  const HOUR_MS = 3_600_000;
+  const WHOLE_RIDE = {
+    distanceM: expect.closeTo(summarizeTrack([ROW_TRACK]).distanceM, 0),
+  };
+
+  it('loses no distance when it is an hour ahead of GPS time', async () => {
+    await phone.startRide();
+    await phone.advanceTime(10_000);
+    await phone.playPoints(ROW_TRACK, -HOUR_MS);
+    await phone.finishAndSave();
+    expect(phone.serverRides).toMatchObject([WHOLE_RIDE]);
+  });
+
+  it('loses no distance when it is set back during the ride', async () => {
+    await phone.startRide(ROW_TRACK.slice(0, 6));
+    await phone.advanceTime(-HOUR_MS);
+    await phone.playPoints(ROW_TRACK.slice(6));
+    await phone.finishAndSave();
+    expect(phone.serverRides).toMatchObject([WHOLE_RIDE]);
   });
 });
 
@@ -122,6 +153,16 @@ it('pauses when location permission is revoked during the ride', async () => {
   expect(phone.state.recording).toMatchObject({
     ride: { state: 'paused' },
     locationProblem: 'denied',
+  });
+});
+
+it('pauses when precise location is turned off during the ride', async () => {
+  await phone.startRide(ROW_TRACK);
+  phone.device.permissions.locationAccess = 'approximate';
+  await phone.advanceTime(SIGNAL_TIMEOUT_MS);
+  expect(phone.state.recording).toMatchObject({
+    ride: { state: 'paused' },
+    locationProblem: 'approximate',
   });
 });
 

@@ -38,6 +38,16 @@ describe('sign-in', () => {
     expect(phone.state.account.user.email).toBe(EMAIL);
   });
 
+  it("stays signed in by link when Google's chooser then fails", async () => {
+    const phone = await createTestPhone();
+    phone.device.googleSignIn.requestIdToken = async () => {
+      await phone.signIn();
+      throw new Error('chooser was closed');
+    };
+    await phone.store.dispatch(signInWithGoogle());
+    expect(phone.state.session.status).toBe('open');
+  });
+
   it("ignores another account's link while signed in", async () => {
     const phone = await createSignedInPhone();
     await phone.signIn(OTHER_EMAIL);
@@ -76,6 +86,30 @@ describe('a 401 during a ride', () => {
   });
 });
 
+it('reopens a ride paused when a 401 came before it was long enough', async () => {
+  const phone = await createSignedInPhone();
+  await phone.startRide(ROW_TRACK.slice(0, 2));
+  await phone.revokeSession();
+  await phone.signIn();
+  expect(phone.state.recording.ride).toMatchObject({ state: 'paused' });
+});
+
+it("uploads no ride with another user's token when the persisted user is outdated", async () => {
+  const phone = await createSignedInPhone();
+  phone.backend.failRequests(503, 'unavailable', {
+    route: 'POST /rides',
+    count: 1,
+  });
+  await phone.recordRide(ROW_TRACK);
+  const outdatedItems = new Map(phone.device.storage.items);
+  await phone.dispatchAction(signOut());
+  await phone.signIn(OTHER_EMAIL);
+  await phone.launchApp(({ storage }) =>
+    outdatedItems.forEach((value, key) => storage.items.set(key, value))
+  );
+  expect(phone.backend.getAccount(OTHER_EMAIL).rides).toHaveLength(0);
+});
+
 it('ignores a response that arrives after another user has signed in', async () => {
   const phone = await createSignedInPhone();
   const releaseResponse = phone.backend.delayRequests({
@@ -100,10 +134,36 @@ it('removes cached server data at sign-out', async () => {
   expect([...phone.device.storage.files.keys()]).toEqual([]);
 });
 
-it('erases unsent rides when the account is deleted', async () => {
-  const phone = await createSignedInPhone();
-  phone.backend.failRequests(503, 'unavailable', { route: 'POST /rides' });
-  await phone.recordRide(ROW_TRACK);
-  await phone.dispatchAction(deleteOwnAccount());
-  expect([...phone.device.storage.files.keys()]).toEqual([]);
+describe('account deletion', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createSignedInPhone();
+    phone.backend.failRequests(503, 'unavailable', { route: 'POST /rides' });
+    await phone.recordRide(ROW_TRACK);
+  });
+
+  it('erases all files of the user', async () => {
+    await phone.dispatchAction(deleteOwnAccount());
+    expect([...phone.device.storage.files.keys()]).toEqual([]);
+  });
+
+  it('erases unsent rides when a concurrent request gets its 401 first', async () => {
+    phone.backend.interceptRequests(
+      async handleRequest => {
+        const response = await handleRequest();
+        await phone.dispatchAction(syncAccount());
+        return response;
+      },
+      { route: 'DELETE /account' }
+    );
+    await phone.dispatchAction(deleteOwnAccount());
+    expect(phone.rideFilePaths).toEqual([]);
+  });
+
+  it('signs out as revoked when it gets a 401 itself', async () => {
+    phone.backend.revokeSessions();
+    await Promise.allSettled([phone.dispatchAction(deleteOwnAccount())]);
+    expect(phone.state.session.signOutReason).toBe('revoked');
+  });
 });

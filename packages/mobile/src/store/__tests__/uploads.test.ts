@@ -4,6 +4,7 @@ import { BASE_TIMEOUT_MS } from '../../services/api/transport';
 import { selectClaimedTiles } from '../selectors/tiles';
 import { selectUploadPhase } from '../selectors/uploads';
 import { deleteSavedRide, renameRide } from '../thunks/rides';
+import { refreshTiles } from '../thunks/tiles';
 import { retryUpload } from '../thunks/uploads';
 
 const UPLOAD = { route: 'POST /rides' };
@@ -164,6 +165,13 @@ describe('after a lost response', () => {
     serveRideDetail('phone');
     await phone.dispatchAction(deleteSavedRide(rideId));
     expect(phone.serverRides).toEqual([]);
+  });
+
+  it("releases the tiles of the server's copy on deletion", async () => {
+    serveRideDetail('phone');
+    await phone.dispatchAction(refreshTiles());
+    await phone.dispatchAction(deleteSavedRide(rideId));
+    expect(selectClaimedTiles(phone.state).size).toBe(0);
   });
 
   it("keeps the server's copy when it has merged with a watch recording", async () => {

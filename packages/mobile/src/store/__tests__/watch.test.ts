@@ -31,6 +31,14 @@ async function chooseOnWatch(...states) {
   await phone.waitUntilIdle();
 }
 
+function relaunchInBackground() {
+  const { watchConnection } = phone.device;
+  return phone.launchApp(device => {
+    device.appLifecycle.setForeground(false);
+    device.watchConnection = watchConnection;
+  });
+}
+
 describe('a request', () => {
   it('gets no token from a signed-out phone', async () => {
     await phone.dispatchAction(signOut());
@@ -105,8 +113,32 @@ describe('a joint ride', () => {
     expect(phone.state.recording.ride.state).toBe('recording');
   });
 
-  it('keeps recording on the watch when the phone loses location access', async () => {
+  it("is announced once after the phone's process died in the background", async () => {
+    await relaunchInBackground();
+    await watch.sync();
+    await watch.sync();
+    expect(phone.device.notifications.alerts).toMatchObject([
+      { title: 'Your watch is recording' },
+    ]);
+  });
+});
+
+describe('a watch that the phone has just joined', () => {
+  beforeEach(async () => {
+    await phone.setForeground(false);
+    await startOnWatch(ROW_TRACK);
+    await watch.sync();
+    await phone.startRide();
+  });
+
+  it('keeps recording when the phone loses location access', async () => {
     phone.device.location.emitFailure('permissionDenied');
+    await watch.sync();
+    expect(watch.ride.state).toBe('recording');
+  });
+
+  it("keeps recording when the phone's process dies", async () => {
+    await relaunchInBackground();
     await watch.sync();
     expect(watch.ride.state).toBe('recording');
   });

@@ -38,6 +38,13 @@ it.each([
   }
 );
 
+it('writes the workout of a ride that a 401 ended', async () => {
+  await phone.dispatchAction(enableHealthField('workout'));
+  await phone.startRide(ROW_TRACK);
+  await phone.revokeSession();
+  expect(phone.device.healthStore.workouts).toHaveLength(1);
+});
+
 it('asks for access to the chosen fields only', async () => {
   await phone.dispatchAction(enableHealthField('workout'));
   await phone.dispatchAction(enableHealthField('calories'));

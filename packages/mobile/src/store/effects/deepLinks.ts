@@ -2,7 +2,7 @@
 
 import { parseDeepLink } from '../../helpers/deepLinks';
 import { selectIsSessionOpen } from '../selectors/settings';
-import { reportError } from '../thunks/alerts';
+import { reportError } from '../thunks/failures';
 import { completeConnection } from '../thunks/connections';
 import { signInWithLink } from '../thunks/signIn';
 import type { EffectContext } from '../types';

@@ -1,8 +1,8 @@
 // Mirrors network, lifecycle, locale and date into the store.
 
-import { selectFormats, selectLocale } from '../selectors/settings';
+import { selectFormats, selectLanguageTag } from '../selectors/settings';
 import { deviceChanged } from '../slices/device';
-import { retryAndSync } from '../thunks/refresh';
+import { retryAndSync } from '../thunks/sync';
 import type { EffectContext } from '../types';
 import { observeState } from './observeState';
 
@@ -49,8 +49,8 @@ export function startDeviceEffects(context: EffectContext): void {
   scheduleDateCheck(context);
   observeState(
     context,
-    selectLocale,
-    locale => void services.i18n.changeLanguage(locale)
+    selectLanguageTag,
+    languageTag => void services.i18n.changeLanguage(languageTag)
   );
 
   services.connectivity.onChange(isOnline => {

@@ -17,19 +17,23 @@ export function startRecordingEffects(context: EffectContext): void {
   const { dispatch, getState } = context;
   const { clock, location } = context.services;
 
-  runWhile(context, selectIsRecording, () =>
-    location.watchPosition(
-      fix => dispatch(handleFix(fix)),
+  runWhile(context, selectIsRecording, () => {
+    const subscribedAtMs = clock.getTimeMs();
+    return location.watchPosition(
+      fix => dispatch(handleFix(fix, subscribedAtMs)),
       failure => dispatch(handleLocationFailure(failure))
-    )
-  );
+    );
+  });
 
   // The totals change with every accepted fix, which restarts the timer.
   runWhile(
     context,
     state => selectIsRecording(state) && selectRide(state)?.totals,
     () =>
-      clock.startTimer(() => dispatch(handleSignalLoss()), SIGNAL_TIMEOUT_MS)
+      clock.startTimer(
+        () => void dispatch(handleSignalLoss()),
+        SIGNAL_TIMEOUT_MS
+      )
   );
 
   observeState(

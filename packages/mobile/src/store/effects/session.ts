@@ -5,8 +5,8 @@ import { selectNextUpload } from '../selectors/uploads';
 import { syncAccount } from '../thunks/account';
 import { syncPlatformsOnStart } from '../thunks/connections';
 import { handlePushMessage } from '../thunks/imports';
-import { retryAndSync, syncWithServer } from '../thunks/refresh';
-import { endSession } from '../thunks/signOut';
+import { retryAndSync, syncWithServer } from '../thunks/sync';
+import { handleUnauthorized } from '../thunks/signOut';
 import { refreshTiles } from '../thunks/tiles';
 import { uploadRide } from '../thunks/uploads';
 import type { EffectContext } from '../types';
@@ -17,7 +17,7 @@ export const SYNC_RETRY_DELAY_MS = 60_000;
 export function startSessionEffects(context: EffectContext): void {
   const { dispatch, getState } = context;
   const { clock, diagnosticLog, http, pushChannel } = context.services;
-  http.setUnauthorizedListener(() => void dispatch(endSession('revoked')));
+  http.setUnauthorizedListener(() => void dispatch(handleUnauthorized()));
   pushChannel.onMessage(message => dispatch(handlePushMessage(message)));
 
   runWhile(context, selectIsSessionOpen, () => {

@@ -16,7 +16,7 @@ import { receiveWorkoutChunk } from '../thunks/workouts';
 import type { AsyncAppThunk, EffectContext } from '../types';
 import { runWhile, waitForStartup } from './observeState';
 
-export const WATCH_REPORT_LIFETIME_MS = 5 * WATCH_SYNC_INTERVAL_MS;
+const WATCH_REPORT_LIFETIME_MS = 5 * WATCH_SYNC_INTERVAL_MS;
 
 function answerRequest(
   transfer: WorkoutTransfer,

@@ -7,11 +7,11 @@ import { createAppSelector } from './createAppSelector';
 import { selectFormats } from './settings';
 import { selectMappedUnsentRides } from './uploads';
 
-export interface MonthItem extends Omit<MonthlyTotal, 'rideCount'> {
+interface MonthItem extends Omit<MonthlyTotal, 'rideCount'> {
   type: 'month';
 }
 
-export interface RideItem {
+interface RideItem {
   type: 'ride';
   ride: Ride;
   isFirstInMonth: boolean;

@@ -49,6 +49,15 @@ export const selectLocale = createAppSelector(
     locale ?? resolveLocale(languageTags)
 );
 
+/** The locale with the device's region, as in en-GB or de-CH. */
+export const selectLanguageTag = createAppSelector(
+  [selectLocale, state => state.device.localeSettings],
+  (locale, { languageTags }): string =>
+    languageTags.find(tag => tag.startsWith(`${locale}-`)) ??
+    // The catalogue is European Portuguese, and Intl reads `pt` as Brazilian.
+    (locale === 'pt' ? 'pt-PT' : locale)
+);
+
 export function selectDistanceUnit({
   preferences,
   device,
@@ -64,18 +73,9 @@ export function selectTimeZone(state: RootState): string {
 }
 
 export const selectFormats = createAppSelector(
-  [selectLocale, selectDistanceUnit, state => state.device.localeSettings],
-  (
-    locale,
-    distanceUnit,
-    { languageTags, timeZone, uses24HourClock }
-  ): Formats => {
-    // The device's tag adds the region, as in en-GB or de-CH.
-    const languageTag =
-      languageTags.find(tag => tag.startsWith(`${locale}-`)) ?? locale;
-    return {
-      ...createNumberFormats(languageTag, distanceUnit),
-      ...createDateFormats(languageTag, timeZone, uses24HourClock),
-    };
-  }
+  [selectLanguageTag, selectDistanceUnit, state => state.device.localeSettings],
+  (languageTag, distanceUnit, { timeZone, uses24HourClock }): Formats => ({
+    ...createNumberFormats(languageTag, distanceUnit),
+    ...createDateFormats(languageTag, timeZone, uses24HourClock),
+  })
 );

@@ -50,7 +50,7 @@ export const selectMappedUnsentRides = createAppSelector(
   }
 );
 
-export type UploadPhase = 'sending' | 'offline' | 'waiting' | 'failed';
+type UploadPhase = 'sending' | 'offline' | 'waiting' | 'failed';
 
 /** Returns null for a ride that the server has. */
 export function selectUploadPhase(

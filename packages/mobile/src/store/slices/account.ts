@@ -5,7 +5,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 export type SignOutReason = 'requested' | 'revoked' | 'deleted';
 
-export interface AccountState {
+interface AccountState {
   user: User | null;
   /** By user id, so that a privacy choice outlasts a sign-out. */
   unsentUpdates: Partial<Record<string, AccountUpdate>>;

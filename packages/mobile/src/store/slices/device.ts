@@ -3,7 +3,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocaleSettings } from '../../services/device';
 
-export interface DeviceState {
+interface DeviceState {
   startup: 'pending' | 'complete' | 'failed';
   isOnline: boolean;
   isForeground: boolean;

@@ -3,7 +3,7 @@
 import type { FeedbackKind } from '@quadrello/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface FeedbackDraft {
+interface FeedbackDraft {
   kind: FeedbackKind;
   text: string;
   includesLog: boolean;

@@ -10,7 +10,7 @@ import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { FollowedRoute } from '../../helpers/followedRoute';
 import { pointAdded, rideClosed } from './recording';
 
-export interface GuidanceSliceState {
+interface GuidanceSliceState {
   route: FollowedRoute | null;
   progress: GuidanceState;
 }

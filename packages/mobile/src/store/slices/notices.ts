@@ -14,7 +14,7 @@ export type Notice =
   | { kind: 'connectionRevoked'; platform: Platform; removedRideCount: number }
   | { kind: 'error'; errorCode: ErrorCode };
 
-export interface NoticesState {
+interface NoticesState {
   current: Notice | null;
 }
 

@@ -6,7 +6,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export interface PreferencesState {
+interface PreferencesState {
   /** Null follows the device. */
   locale: Locale | null;
   /** Null follows the device. */

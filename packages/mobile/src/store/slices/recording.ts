@@ -8,7 +8,7 @@ import type { LocationAccess } from '../../services/device';
 
 export type LocationProblem = Exclude<LocationAccess, 'granted'>;
 
-export interface TileAlert {
+interface TileAlert {
   tileId: TileId;
   /** Set when this tile completed a larger square. */
   grownSquareSize: number | null;
@@ -21,7 +21,7 @@ export interface ClosedRide extends Pick<
   state: 'saved' | 'discarded';
 }
 
-export interface RecordingState {
+interface RecordingState {
   ride: ActiveRide | null;
   /** Kept so that the watch learns how a joint ride ended. */
   closedRide: ClosedRide | null;

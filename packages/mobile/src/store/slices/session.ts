@@ -4,12 +4,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ErrorCode } from '../../services/api/apiError';
 import { accountSynced, signedOut, type SignOutReason } from './account';
 
-export interface SessionState {
+interface SessionState {
   /** `open` means that the user's rides and caches have been loaded. */
   status: 'closed' | 'opening' | 'open';
   errorCode: ErrorCode | null;
   signOutReason: SignOutReason | null;
   accountSync: 'idle' | 'pending' | 'failed';
+  isDeletingAccount: boolean;
 }
 
 const initialState: SessionState = {
@@ -17,6 +18,7 @@ const initialState: SessionState = {
   errorCode: null,
   signOutReason: null,
   accountSync: 'idle',
+  isDeletingAccount: false,
 };
 
 export const sessionSlice = createSlice({
@@ -39,6 +41,9 @@ export const sessionSlice = createSlice({
     accountSyncFailed(state) {
       state.accountSync = 'failed';
     },
+    accountDeletionChanged(state, action: PayloadAction<boolean>) {
+      state.isDeletingAccount = action.payload;
+    },
   },
   extraReducers: builder =>
     builder
@@ -58,4 +63,5 @@ export const {
   sessionOpened,
   accountSyncStarted,
   accountSyncFailed,
+  accountDeletionChanged,
 } = sessionSlice.actions;

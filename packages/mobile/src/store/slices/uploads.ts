@@ -4,7 +4,7 @@ import type { RideUploadResult, TileId } from '@quadrello/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { UnsentRide } from '../../helpers/unsentRide';
 
-export interface UploadsState {
+interface UploadsState {
   /** Oldest first. */
   rides: UnsentRide[];
   /** Rides deleted here, of which an earlier upload may have arrived. */

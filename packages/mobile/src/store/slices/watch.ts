@@ -3,12 +3,12 @@
 import type { LiveRide } from '@quadrello/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface WatchReport {
+interface WatchReport {
   ride: LiveRide | null;
   routeId: string | null;
 }
 
-export interface WatchState {
+interface WatchState {
   /** Null when the watch has not synced recently. */
   report: WatchReport | null;
   /** The last watch ride that the phone joined or offered to join. */

@@ -6,7 +6,7 @@ import type { Workout } from '../../services/device';
 // A watch repeats a transfer for days at most, so older ids cannot recur.
 const MAX_WRITTEN_ID_COUNT = 200;
 
-export interface WorkoutFailure {
+interface WorkoutFailure {
   workout: Workout;
   reason: 'denied' | 'unavailable' | 'failed';
 }

@@ -1,19 +1,17 @@
-// Gets the rider's attention: for a new tile, a warning or a failure.
+// Gets the rider's attention: for a new tile or a warning during a ride.
 
 import { findLargestSquare, type TileId } from '@quadrello/shared';
 import { formatSquare } from '../../helpers/numberFormats';
-import { getErrorCode } from '../../services/api/apiError';
 import {
   getGrownSquare,
   selectClaimedTiles,
   selectRideNewTileIds,
   selectSquare,
 } from '../selectors/tiles';
-import { noticeShown } from '../slices/notices';
 import { tileAlertRaised } from '../slices/recording';
 import type { AppThunk, RootState } from '../types';
 
-export type Warning =
+type Warning =
   'offRoute' | 'signalLost' | 'locationOff' | 'writeFailed' | 'signedOut';
 
 export function postNotification(title: string, body: string): AppThunk {
@@ -80,22 +78,6 @@ export function warnRider(warning: Warning): AppThunk {
       );
     } else {
       haptics.vibrate('warning');
-    }
-  };
-}
-
-export function reportStorageFailure(): AppThunk {
-  return dispatch => {
-    dispatch(noticeShown({ kind: 'storageFailed' }));
-  };
-}
-
-export function reportError(error: unknown): AppThunk {
-  return dispatch => {
-    const errorCode = getErrorCode(error);
-    // The sign-in screen explains an ended session.
-    if (errorCode !== 'unauthorized') {
-      dispatch(noticeShown({ kind: 'error', errorCode }));
     }
   };
 }

@@ -16,7 +16,7 @@ import {
 import type { AsyncAppThunk } from '../types';
 import { loadRemoteData } from './remoteData';
 
-export const HISTORY_PAGE_SIZE = 50;
+const HISTORY_PAGE_SIZE = 50;
 
 /** Reloads as many rides as are loaded, so the scroll position stays valid. */
 function reloadRideList({ data, source }: RideListState): AsyncAppThunk {

@@ -1,8 +1,9 @@
 // What happens with each GPS fix, and when fixes stop arriving.
 
-import { acceptFix, addRidePoint } from '../../helpers/activeRide';
+import { addRidePoint, FORCED_PAUSE_TIME_MS } from '../../helpers/activeRide';
+import { acceptFix } from '../../helpers/fixFilter';
 import type { LocationFailure, LocationFix } from '../../services/device';
-import { selectRide } from '../selectors/recording';
+import { selectIsRecording, selectRide } from '../selectors/recording';
 import {
   selectClaimedTiles,
   selectHasLoadedTiles,
@@ -12,18 +13,21 @@ import {
   locationProblemChanged,
   pointAdded,
   signalLost,
+  type LocationProblem,
 } from '../slices/recording';
-import type { AppThunk } from '../types';
+import type { AppThunk, AsyncAppThunk } from '../types';
 import { alertNewTiles, warnRider } from './alerts';
 import { pauseRide } from './rideControls';
 import { appendToActiveRide } from './rideFiles';
 
-export function handleFix(fix: LocationFix): AppThunk {
-  return (dispatch, getState) => {
+export function handleFix(fix: LocationFix, subscribedAtMs: number): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const nowMs = clock.getTimeMs();
     const state = getState();
     const ride = selectRide(state);
-    const point = ride?.state === 'recording' ? acceptFix(ride, fix) : null;
-    if (!ride || !point) {
+    const lastPointTimeMs = ride?.totals.lastPoint?.timeMs ?? 0;
+    const point = acceptFix(fix, { nowMs, subscribedAtMs, lastPointTimeMs });
+    if (ride?.state !== 'recording' || !point) {
       return;
     }
     void dispatch(appendToActiveRide({ type: 'point', point }));
@@ -42,29 +46,39 @@ export function handleFix(fix: LocationFix): AppThunk {
     if (selectHasLoadedTiles(state)) {
       dispatch(alertNewTiles(newTileIds));
     }
-    dispatch(pointAdded(extendedRide));
+    dispatch(pointAdded({ ...extendedRide, lastFixAtMs: nowMs }));
   };
 }
 
-export function handleSignalLoss(): AppThunk {
+function pauseForProblem(problem: LocationProblem): AppThunk {
   return dispatch => {
-    dispatch(signalLost());
-    dispatch(warnRider('signalLost'));
+    dispatch(pauseRide(FORCED_PAUSE_TIME_MS));
+    dispatch(locationProblemChanged(problem));
+    dispatch(warnRider('locationOff'));
+  };
+}
+
+export function handleSignalLoss(): AsyncAppThunk {
+  return async (dispatch, getState, { permissions }) => {
+    // iOS reports no failure when precise location is turned off.
+    const access = await permissions.getLocationAccess();
+    if (!selectIsRecording(getState())) {
+      return;
+    }
+    if (access === 'granted') {
+      dispatch(signalLost());
+      dispatch(warnRider('signalLost'));
+    } else {
+      dispatch(pauseForProblem(access));
+    }
   };
 }
 
 export function handleLocationFailure(failure: LocationFailure): AppThunk {
-  return (dispatch, getState) => {
+  return dispatch => {
     // Receivers report `unavailable` between fixes too; the timeout decides.
     if (failure !== 'unavailable') {
-      // The rider did not choose this pause, so it must not carry to the watch.
-      dispatch(pauseRide(selectRide(getState())?.stateChangedAtMs));
-      dispatch(
-        locationProblemChanged(
-          failure === 'servicesOff' ? 'servicesOff' : 'denied'
-        )
-      );
-      dispatch(warnRider('locationOff'));
+      dispatch(pauseForProblem(failure === 'servicesOff' ? failure : 'denied'));
     }
   };
 }

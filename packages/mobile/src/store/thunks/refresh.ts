@@ -1,12 +1,8 @@
 // Reloads server data after it may have changed.
 
-import { selectIsSessionOpen } from '../selectors/settings';
 import { invalidateTags } from '../serverQueries';
-import { retryDelaysCleared } from '../slices/uploads';
 import type { AsyncAppThunk } from '../types';
-import { syncAccount } from './account';
 import { refreshHistory } from './history';
-import { confirmDeletions } from './rideDeletions';
 import { refreshRoutes } from './routes';
 import { refreshTiles } from './tiles';
 
@@ -23,24 +19,5 @@ export function refreshImportedData(): AsyncAppThunk {
   return async dispatch => {
     dispatch(invalidateTags(['imports', 'connections']));
     await Promise.all([dispatch(refreshRideData()), dispatch(refreshRoutes())]);
-  };
-}
-
-/** Sends unsent settings and deletions, then reloads all server data. */
-export function syncWithServer(): AsyncAppThunk {
-  return async (dispatch, getState) => {
-    if (selectIsSessionOpen(getState())) {
-      void dispatch(syncAccount());
-      await dispatch(confirmDeletions());
-      await dispatch(refreshImportedData());
-    }
-  };
-}
-
-/** Also retries unsent rides without waiting for their backoff. */
-export function retryAndSync(): AsyncAppThunk {
-  return dispatch => {
-    dispatch(retryDelaysCleared());
-    return dispatch(syncWithServer());
   };
 }

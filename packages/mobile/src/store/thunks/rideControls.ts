@@ -5,11 +5,8 @@ import { isRideTooShort, isRideUnderway } from '@quadrello/shared';
 import type { ActiveRide, ActiveRideState } from '../../helpers/activeRide';
 import { createUnsentRide } from '../../helpers/unsentRide';
 import { INITIAL_UPLOAD_STATUS } from '../../services/storage/rideRecords';
-import {
-  selectIsPhoneWorkout,
-  selectIsRecording,
-  selectRide,
-} from '../selectors/recording';
+import { selectIsRecording, selectRide } from '../selectors/recording';
+import { selectIsPhoneWorkout } from '../selectors/watch';
 import { noticeShown } from '../slices/notices';
 import {
   rideClosed,

@@ -8,6 +8,7 @@ import { selectUserId } from '../selectors/settings';
 import { rideDeleted } from '../slices/history';
 import { deletionConfirmed } from '../slices/uploads';
 import type { AsyncAppThunk } from '../types';
+import { refreshRideData } from './refresh';
 import { removeRideFile } from './rideFiles';
 
 function confirmDeletion(key: RideKey): AsyncAppThunk {
@@ -17,6 +18,7 @@ function confirmDeletion(key: RideKey): AsyncAppThunk {
     if (serverCopy?.ride.source === 'phone') {
       await deleteRide(http, key.id);
       dispatch(rideDeleted(serverCopy.ride.id));
+      void dispatch(refreshRideData());
     }
     dispatch(deletionConfirmed(key.id));
     await dispatch(removeRideFile(key));

@@ -5,7 +5,8 @@ import type { RideRecord } from '../../services/storage/rideRecords';
 import { selectRide } from '../selectors/recording';
 import { writeFailureChanged } from '../slices/recording';
 import type { AsyncAppThunk } from '../types';
-import { reportStorageFailure, warnRider } from './alerts';
+import { warnRider } from './alerts';
+import { reportStorageFailure } from './failures';
 
 /** Warns once when writes start to fail; the next write retries them. */
 export function appendToActiveRide(...records: RideRecord[]): AsyncAppThunk {

@@ -10,7 +10,7 @@ import { routeOpened } from '../slices/guidance';
 import { rideOpened } from '../slices/recording';
 import { rideQueued, unsentRideDeleted } from '../slices/uploads';
 import type { AsyncAppThunk } from '../types';
-import { reportStorageFailure } from './alerts';
+import { reportStorageFailure } from './failures';
 import { readCachedRoute } from './routeCache';
 
 // Every tenth fix is enough to tell the passes of a route apart.
@@ -19,13 +19,14 @@ const REPLAY_POINT_INTERVAL = 10;
 /** Replays the track, so that progress is right on a route that overlaps. */
 function restoreGuidance(
   userId: string,
-  { routeId, segments }: StoredRide
+  { routeId, routeStartIndex, segments }: StoredRide
 ): AsyncAppThunk {
   return async dispatch => {
     const route = routeId && (await dispatch(readCachedRoute(userId, routeId)));
     if (route) {
       const progress = segments
         .flat()
+        .slice(routeStartIndex)
         .filter((_point, index) => index % REPLAY_POINT_INTERVAL === 0)
         .reduce(
           (state, point) => updateGuidance(route.line, state, point),

@@ -3,11 +3,8 @@
 import { createActiveRide } from '../../helpers/activeRide';
 import { RIDE_FILE_VERSION } from '../../services/storage/rideRecords';
 import { buildRideNotification } from '../rideNotification';
-import {
-  selectFollowedRoute,
-  selectJoinableWatchRide,
-  selectRide,
-} from '../selectors/recording';
+import { selectFollowedRoute, selectRide } from '../selectors/recording';
+import { selectJoinableWatchRide } from '../selectors/watch';
 import { selectUserId } from '../selectors/settings';
 import { deviceChanged } from '../slices/device';
 import { noticeShown } from '../slices/notices';

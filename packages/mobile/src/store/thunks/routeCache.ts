@@ -5,7 +5,7 @@ import { prepareRoute, type FollowedRoute } from '../../helpers/followedRoute';
 import { fetchRoute } from '../../services/api/routes';
 import { selectFollowedRoute } from '../selectors/recording';
 import type { AsyncAppThunk } from '../types';
-import { reportStorageFailure } from './alerts';
+import { reportStorageFailure } from './failures';
 
 const ROUTE_DIRECTORY = 'routes';
 

@@ -8,6 +8,7 @@ import {
   verifySignInLink,
 } from '../../services/api/auth';
 import type { HttpClient } from '../../services/api/httpClient';
+import { writeStoredSession } from '../../services/storage/storedSession';
 import { loadOfflineCache } from '../offlineCache';
 import { selectLocale } from '../selectors/settings';
 import { signedIn } from '../slices/account';
@@ -18,7 +19,7 @@ import {
   signInStarted,
 } from '../slices/session';
 import type { AsyncAppThunk } from '../types';
-import { reportStorageFailure } from './alerts';
+import { reportStorageFailure } from './failures';
 import { restoreRides } from './rideRecovery';
 
 export function openSession(sessionToken: string, user: User): AsyncAppThunk {
@@ -43,7 +44,7 @@ function signIn(
     dispatch(signInStarted());
     try {
       const { sessionToken, user } = await createSession(http);
-      await tokenStorage.setToken(sessionToken);
+      await writeStoredSession(tokenStorage, { userId: user.id, sessionToken });
       await dispatch(openSession(sessionToken, user));
     } catch (error) {
       dispatch(signInFailed(getErrorCode(error)));
@@ -74,7 +75,10 @@ export function signInWithGoogle(): AsyncAppThunk {
         );
       }
     } catch {
-      dispatch(signInFailed('invalid_google_token'));
+      // An e-mail link may have signed the user in while the chooser was open.
+      if (getState().session.status === 'closed') {
+        dispatch(signInFailed('invalid_google_token'));
+      }
     }
   };
 }

@@ -1,7 +1,8 @@
 // Ends the session. Only account deletion removes rides from the device.
 
-import { isRideUnderway } from '@quadrello/shared';
+import { isRideTooShort, isRideUnderway } from '@quadrello/shared';
 import { deleteAccount } from '../../services/api/account';
+import { getErrorCode } from '../../services/api/apiError';
 import { revokeSession } from '../../services/api/auth';
 import {
   getCacheDirectory,
@@ -11,17 +12,23 @@ import { selectRide } from '../selectors/recording';
 import { selectUserId } from '../selectors/settings';
 import { serverQueries } from '../serverQueries';
 import { signedOut, type SignOutReason } from '../slices/account';
+import { accountDeletionChanged } from '../slices/session';
 import type { AppThunk, AsyncAppThunk } from '../types';
-import { reportStorageFailure, warnRider } from './alerts';
+import { warnRider } from './alerts';
+import { reportStorageFailure } from './failures';
 import { saveRide, stopRide } from './rideControls';
 
 function saveRideUnderway(reason: SignOutReason): AppThunk {
   return (dispatch, getState) => {
     const ride = selectRide(getState());
-    if (ride && isRideUnderway(ride.state) && reason !== 'deleted') {
-      if (reason === 'revoked') {
-        dispatch(warnRider('signedOut'));
-      }
+    if (!ride || !isRideUnderway(ride.state) || reason === 'deleted') {
+      return;
+    }
+    if (reason === 'revoked') {
+      dispatch(warnRider('signedOut'));
+    }
+    // Stop would discard a shorter ride; it reopens paused at the next sign-in.
+    if (!isRideTooShort(ride.totals)) {
       dispatch(stopRide());
       dispatch(saveRide());
     }
@@ -66,9 +73,27 @@ export function signOut(): AsyncAppThunk {
   };
 }
 
+/** A running deletion revokes the session before its own response arrives. */
+export function handleUnauthorized(): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    if (!getState().session.isDeletingAccount) {
+      await dispatch(endSession('revoked'));
+    }
+  };
+}
+
 export function deleteOwnAccount(): AsyncAppThunk {
   return async (dispatch, _getState, { http }) => {
-    await deleteAccount(http);
+    dispatch(accountDeletionChanged(true));
+    try {
+      await deleteAccount(http);
+    } catch (error) {
+      dispatch(accountDeletionChanged(false));
+      if (getErrorCode(error) === 'unauthorized') {
+        await dispatch(endSession('revoked'));
+      }
+      throw error;
+    }
     await dispatch(endSession('deleted'));
   };
 }

@@ -1,11 +1,12 @@
 // Restores the stored session after the persisted state has loaded. It needs no
 // network.
 
-import { signedOut } from '../slices/account';
+import { readStoredSession } from '../../services/storage/storedSession';
 import { deviceChanged } from '../slices/device';
 import { preferencesChanged } from '../slices/preferences';
 import type { AsyncAppThunk } from '../types';
 import { openSession } from './signIn';
+import { endSession } from './signOut';
 
 export function startApp(): AsyncAppThunk {
   return async (dispatch, getState, { tokenStorage, generateId }) => {
@@ -15,11 +16,11 @@ export function startApp(): AsyncAppThunk {
     }
     dispatch(deviceChanged({ startup: 'pending' }));
     try {
-      const sessionToken = await tokenStorage.getToken();
-      if (sessionToken && account.user) {
-        await dispatch(openSession(sessionToken, account.user));
-      } else if (account.user) {
-        dispatch(signedOut('revoked'));
+      const session = await readStoredSession(tokenStorage);
+      if (account.user && session?.userId === account.user.id) {
+        await dispatch(openSession(session.sessionToken, account.user));
+      } else {
+        await dispatch(endSession('revoked'));
       }
       dispatch(deviceChanged({ startup: 'complete' }));
     } catch {

@@ -7,11 +7,8 @@ import {
   type WatchReply,
   type WatchRequest,
 } from '@quadrello/shared';
-import {
-  selectFollowedRoute,
-  selectJoinableWatchRide,
-  selectRide,
-} from '../selectors/recording';
+import { selectFollowedRoute, selectRide } from '../selectors/recording';
+import { selectJoinableWatchRide } from '../selectors/watch';
 import {
   selectAccountSettings,
   selectDistanceUnit,
@@ -19,7 +16,8 @@ import {
 } from '../selectors/settings';
 import { watchReportChanged, watchRideOffered } from '../slices/watch';
 import type { AppThunk, AsyncAppThunk, RootState } from '../types';
-import { postNotification, reportError } from './alerts';
+import { postNotification } from './alerts';
+import { reportError } from './failures';
 import { discardRide, pauseRide, saveRide, stopRide } from './rideControls';
 import { appendToActiveRide } from './rideFiles';
 import { startRecording } from './rideStart';
@@ -56,6 +54,19 @@ export function joinWatchRide(): AsyncAppThunk {
   };
 }
 
+/** Also true when the phone's process died during the ride, unseen. */
+function shouldOfferRide(state: RootState, watchRide: LiveRide): boolean {
+  const ride = selectRide(state);
+  const wasInterrupted =
+    ride?.jointId === watchRide.jointId &&
+    ride.isRecovered &&
+    !state.device.isForeground;
+  return (
+    watchRide.state === 'recording' &&
+    (wasInterrupted || selectJoinableWatchRide(state) !== null)
+  );
+}
+
 /** Location cannot start from the background, so the rider is told, once. */
 function offerWatchRide(jointId: string): AppThunk {
   return (dispatch, getState, { i18n: { t } }) => {
@@ -83,7 +94,9 @@ function followWatchRide(watchRide: LiveRide): AsyncAppThunk {
     const chosenAtMs = clock.getTimeMs() - watchRide.stateAgeS * 1000;
     switch (nextState) {
       case 'recording':
-        return dispatch(resumeWithWatch(chosenAtMs));
+        return state.recording.locationProblem
+          ? undefined
+          : dispatch(startRecording(chosenAtMs));
       case 'paused':
         return dispatch(pauseRide(chosenAtMs));
       case 'finished':
@@ -92,19 +105,6 @@ function followWatchRide(watchRide: LiveRide): AsyncAppThunk {
         return dispatch(saveRide());
       case 'discarded':
         return dispatch(discardRide());
-    }
-  };
-}
-
-/** A recovered ride has no foreground service, and cannot start one unseen. */
-function resumeWithWatch(chosenAtMs: number): AsyncAppThunk {
-  return async (dispatch, getState) => {
-    const { recording, device } = getState();
-    if (
-      !recording.locationProblem &&
-      (device.isForeground || !recording.ride?.isRecovered)
-    ) {
-      await dispatch(startRecording(chosenAtMs));
     }
   };
 }
@@ -131,7 +131,7 @@ export function syncWithWatch(request: SyncRequest): AsyncAppThunk<WatchReply> {
     const { requestId, ride = null, routeId = null } = request;
     dispatch(watchReportChanged({ ride, routeId }));
     dispatch(storeHeartRates(request));
-    if (ride?.state === 'recording' && selectJoinableWatchRide(getState())) {
+    if (ride && shouldOfferRide(getState(), ride)) {
       dispatch(offerWatchRide(ride.jointId));
     } else if (ride) {
       await dispatch(followWatchRide(ride));

@@ -1,19 +1,23 @@
 // Writes rides to the health store, each at most once.
 
-import { attachHeartRate } from '@quadrello/shared';
+import { attachHeartRate, type HealthSaveField } from '@quadrello/shared';
 import { getRideTitle } from '../../helpers/rideTitle';
-import { buildWorkout, type WorkoutSource } from '../../helpers/workout';
+import {
+  buildWorkout,
+  getWorkoutFields,
+  type WorkoutSource,
+} from '../../helpers/workout';
 import type {
   WorkoutChunk,
   WorkoutTransfer,
 } from '../../helpers/workoutTransfer';
 import type { Workout } from '../../services/device';
 import type { RideKey } from '../../services/storage/rideFiles';
-import { selectIsPhoneWorkout } from '../selectors/recording';
+import { selectIsPhoneWorkout } from '../selectors/watch';
 import { selectAccountSettings, selectFormats } from '../selectors/settings';
 import { workoutWriteFailed, workoutWriteStarted } from '../slices/workouts';
 import type { AsyncAppThunk } from '../types';
-import { reportStorageFailure } from './alerts';
+import { reportStorageFailure } from './failures';
 
 export function writeWorkout(workout: Workout): AsyncAppThunk {
   return async (dispatch, getState, { healthStore }) => {
@@ -26,9 +30,7 @@ export function writeWorkout(workout: Workout): AsyncAppThunk {
       // The choice may come from another phone, so this one may not have asked
       // yet. A prompt is possible only in the foreground.
       const access = state.device.isForeground
-        ? await healthStore.requestWriteAccess(
-            selectAccountSettings(state).healthSaveFields
-          )
+        ? await healthStore.requestWriteAccess(getWorkoutFields(workout))
         : 'granted';
       if (access === 'granted') {
         await healthStore.saveWorkout(workout);
@@ -41,15 +43,14 @@ export function writeWorkout(workout: Workout): AsyncAppThunk {
   };
 }
 
-function saveWorkout(source: WorkoutSource): AsyncAppThunk {
+function saveWorkout(
+  source: WorkoutSource,
+  fields: HealthSaveField[]
+): AsyncAppThunk {
   return async (dispatch, getState, { i18n }) => {
-    const state = getState();
-    const workout = buildWorkout(
-      source,
-      selectAccountSettings(state).healthSaveFields
-    );
+    const workout = buildWorkout(source, fields);
     if (workout) {
-      const title = getRideTitle(i18n.t, selectFormats(state), {
+      const title = getRideTitle(i18n.t, selectFormats(getState()), {
         title: workout.title,
         startedAt: workout.startedAtMs,
       });
@@ -61,21 +62,20 @@ function saveWorkout(source: WorkoutSource): AsyncAppThunk {
 /** Adds the heart rate that the watch sent during a joint ride. */
 export function savePhoneWorkout(key: RideKey): AsyncAppThunk {
   return async (dispatch, getState, { rideFiles }) => {
-    if (
-      !selectAccountSettings(getState()).healthSaveFields.includes('workout')
-    ) {
+    // Read before the file, because a sign-out can directly follow the save.
+    const fields = selectAccountSettings(getState()).healthSaveFields;
+    if (!fields.includes('workout')) {
       return;
     }
     try {
       const { jointId, title, segments, heartRates } =
         await rideFiles.readRide(key);
-      await dispatch(
-        saveWorkout({
-          jointId,
-          title,
-          segments: attachHeartRate(segments, heartRates),
-        })
-      );
+      const source = {
+        jointId,
+        title,
+        segments: attachHeartRate(segments, heartRates),
+      };
+      await dispatch(saveWorkout(source, fields));
     } catch {
       dispatch(reportStorageFailure());
     }
@@ -91,10 +91,9 @@ export function receiveWorkoutChunk(
     const { jointId } = chunk;
     const isWritten = (): boolean =>
       getState().writtenWorkoutIds.includes(jointId);
-    const isSavingOn =
-      selectAccountSettings(getState()).healthSaveFields.includes('workout');
+    const fields = selectAccountSettings(getState()).healthSaveFields;
     if (
-      !isSavingOn ||
+      !fields.includes('workout') ||
       isWritten() ||
       selectIsPhoneWorkout(getState(), jointId)
     ) {
@@ -104,7 +103,7 @@ export function receiveWorkoutChunk(
     if (!segments) {
       return false;
     }
-    await dispatch(saveWorkout({ jointId, title: '', segments }));
+    await dispatch(saveWorkout({ jointId, title: '', segments }, fields));
     // In the foreground the rider is offered a retry; otherwise the watch retries.
     if (!isWritten() && !getState().device.isForeground) {
       throw new Error(`writing workout ${jointId} failed in the background`);
