@@ -1,7 +1,7 @@
 // Tracks and routes for the phone's tests.
 
 import { buildTileTrack, getTileCenter } from '@quadrello/dev/tracks/tileTrack';
-import { offsetPosition } from '@quadrello/shared';
+import { encodeThumbnailPolyline, offsetPosition } from '@quadrello/shared';
 
 const HOME_X = 4200;
 const HOME_Y = 6088;
@@ -33,6 +33,10 @@ export function serveRoute(phone) {
     id: crypto.randomUUID(),
     userId: phone.state.account.user.id,
     name: 'East and north',
+    source: 'gpx',
+    lengthM: 4500,
+    tiles: [[HOME_X, HOME_Y]],
+    polyline: encodeThumbnailPolyline(positions, 4500),
     updatedAt: '2026-06-01T00:00:00Z',
     geometry: {
       type: 'LineString',
