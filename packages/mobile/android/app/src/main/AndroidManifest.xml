@@ -91,10 +91,8 @@
             android:foregroundServiceType="location"
             tools:replace="android:foregroundServiceType" />
 
-        <!-- Passes one watch message to JavaScript, then stops. -->
         <service
-            android:name="com.wearconnectivity.WearConnectivityTask"
-            android:exported="false"
-            android:foregroundServiceType="shortService" />
+            android:name=".WatchMessageService"
+            android:exported="false" />
     </application>
 </manifest>
