@@ -4,6 +4,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import type { NotificationContent } from '../device';
 import { ANDROID_NOTIFICATION_DEFAULTS } from './androidNotificationDefaults';
 import { beginServiceTask } from './backgroundTasks';
@@ -20,7 +21,8 @@ async function displayNotification(
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
     title: content.title,
-    body: content.body,
+    // Notifee renders HTML, and `body` can contain text from a route file.
+    body: escapeHtml(content.body),
     android: {
       ...ANDROID_NOTIFICATION_DEFAULTS,
       channelId: CHANNEL_ID,

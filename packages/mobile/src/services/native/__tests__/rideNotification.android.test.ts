@@ -61,6 +61,13 @@ it('updates the notification under the same id', async () => {
   ]);
 });
 
+it('escapes HTML in the body', async () => {
+  await startRideNotification({ ...NOTIFICATION_CONTENT, body: 'Left <B2>' });
+
+  const [notification] = notifee.displayNotification.mock.lastCall;
+  expect(notification.body).toBe('Left &lt;B2&gt;');
+});
+
 it('does not restart the service for an update that follows a stop', async () => {
   await Promise.all([
     startRideNotification(NOTIFICATION_CONTENT),
