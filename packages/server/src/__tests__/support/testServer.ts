@@ -5,7 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import {
   createTemporaryDatabase,
   type TemporaryDatabase,
@@ -36,8 +36,9 @@ export interface TestServer {
 }
 
 export const TEST_PUBLIC_URL = 'https://quadrello.test';
+// A project without the server's globalSetup runs the parser from source.
 export const SOURCE_PARSER_WORKER_URL = new URL(
-  '../../../../../dev/parserWorker.js',
+  inject('parserWorkerUrl') ?? '../../../../../dev/parserWorker.js',
   import.meta.url
 );
 
