@@ -6,6 +6,7 @@ import type { AppContext } from './context';
 import { handleErrors } from './middleware/errorHandler';
 import { logRequests } from './middleware/requestLogger';
 import { setSecurityHeaders } from './middleware/securityHeaders';
+import { limitSignedOutBodyTime } from './middleware/signedOutBodyTimeout';
 import { createApiRouter } from './routes/api';
 import { createAppLinksRouter } from './routes/appLinks';
 import { createWebsiteRouter } from './routes/website';
@@ -14,6 +15,7 @@ export function createApp(context: AppContext): Express {
   const app = express();
   app.set('trust proxy', context.config.trustProxyHops);
   app.use(logRequests(context.logger));
+  app.use(limitSignedOutBodyTime);
   app.use(setSecurityHeaders(context.config.publicUrl));
   app.use(compression());
   app.use('/api', createApiRouter(context));

@@ -40,6 +40,10 @@ export function requireSession(context: AppContext): RequestHandler {
   };
 }
 
+export function hasSession(response: Response): boolean {
+  return response.locals.user !== undefined;
+}
+
 /** Valid only in handlers that are mounted after requireSession. */
 export function getSessionUser(response: Response): UserRow {
   return response.locals.user;
