@@ -2,6 +2,7 @@
 
 import path from 'node:path';
 import { z } from 'zod';
+import { parseVariables } from './parseVariables';
 import { parsePlatformConfig, type PlatformConfig } from './platformConfig';
 
 export type Environment = Record<string, string | undefined>;
@@ -54,20 +55,11 @@ const environmentSchema = z.object({
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema,
 });
 
-/** Throws an error that names every invalid variable, but none of the values. */
 export function parseConfig(environment: Environment): Config {
   const nonEmptyVariables = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value)
   );
-  const { data: variables, error } = environmentSchema.safeParse(
-    nonEmptyVariables,
-    {
-      error: issue => (issue.input === undefined ? 'must be set' : undefined),
-    }
-  );
-  if (error) {
-    throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
-  }
+  const variables = parseVariables(environmentSchema, nonEmptyVariables);
   return {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,

@@ -1,6 +1,7 @@
 // Reads the environment variables of the connected platforms.
 
 import { z } from 'zod';
+import { parseVariables } from './parseVariables';
 
 const ENCRYPTION_KEY_BYTES = 32;
 
@@ -74,10 +75,7 @@ export function parsePlatformConfig(
   if (!strava && !ridewithgps) {
     return null;
   }
-  const { data: variables, error } = environmentSchema.safeParse(environment);
-  if (error) {
-    throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
-  }
+  const variables = parseVariables(environmentSchema, environment);
   return {
     strava: strava && {
       ...strava,

@@ -7,6 +7,9 @@ import pg from 'pg';
 // operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+// Drizzle's name for the foreign key of userIdColumn.
+const USER_FOREIGN_KEY_SUFFIX = '_user_id_users_id_fk';
 
 /** Wraps the error of a driver call that did not go through Drizzle. */
 export class DriverError extends Error {
@@ -29,10 +32,22 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
+function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
+  return error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError
+    ? error.cause
+    : undefined;
+}
+
 export function isUniqueViolation(error: unknown): boolean {
+  return getDatabaseError(error)?.code === UNIQUE_VIOLATION_SQLSTATE;
+}
+
+/** Returns true when a row was inserted for a user who has been deleted. */
+export function isUserForeignKeyViolation(error: unknown): boolean {
+  const { code, constraint = '' } = getDatabaseError(error) ?? {};
   return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === UNIQUE_VIOLATION_SQLSTATE
+    code === FOREIGN_KEY_VIOLATION_SQLSTATE &&
+    constraint.endsWith(USER_FOREIGN_KEY_SUFFIX)
   );
 }

@@ -1,4 +1,4 @@
-// Applies pending migrations. Processes that start together take turns.
+// Applies pending migrations. A lock serializes processes that start together.
 
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';

@@ -4,8 +4,9 @@ import type { ErrorResponse } from '@quadrello/shared';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isDatabaseUnavailable } from '../db/errors';
-import { ApiError, RateLimitError } from '../errors';
+import { isDatabaseUnavailable, isUserForeignKeyViolation } from '../db/errors';
+import { AccountDeletedError, ApiError, RateLimitError } from '../errors';
+import { TrackLimitError } from '../services/rides/trackLimits';
 
 /** What Express and its body parser throw for a request they cannot read. */
 const unreadableRequestSchema = z.object({
@@ -21,6 +22,12 @@ function convertError(error: unknown): ApiError {
     const [{ path, message }] = error.issues;
     const fieldName = path.join('.') || 'body';
     return new ApiError(422, 'invalid_request', `${fieldName}: ${message}`);
+  }
+  if (error instanceof TrackLimitError) {
+    return new ApiError(413, 'too_large', error.message);
+  }
+  if (isUserForeignKeyViolation(error)) {
+    return new AccountDeletedError();
   }
   if (isDatabaseUnavailable(error)) {
     return new ApiError(503, 'unavailable', 'the database is unavailable');

@@ -18,7 +18,7 @@ import type { AppContext } from '../context';
 import type { Queryable } from '../db/client';
 import { rides } from '../db/schema/rides';
 import type { UserRow } from '../db/schema/users';
-import { getRideTrack } from './rides/rides';
+import { getRideTrack } from './rides/rideQueries';
 import { getClaimedTiles, getScore } from './tiles/scores';
 
 async function findLastRideEnd(

@@ -79,6 +79,19 @@ export function buildTrack({
   ];
 }
 
+/** Returns a track with one point in each of `tileCount` tiles. */
+export function buildTrackWithTileCount(tileCount: number): TrackSegment[] {
+  const blockSize = Math.ceil(Math.sqrt(tileCount));
+  const tiles = buildTileBlock(HOME_X, HOME_Y, blockSize).slice(0, tileCount);
+  return [
+    tiles.map(([x, y], index) => ({
+      lat: unprojectY(y + 0.5),
+      lon: unprojectX(x + 0.5),
+      timeMs: Date.parse(DEFAULT_STARTED_AT) + index * POINT_INTERVAL_MS,
+    })),
+  ];
+}
+
 export function buildRideUpload({
   id = randomUUID(),
   source = 'phone',

@@ -13,6 +13,7 @@ import {
 } from '../../__tests__/support/platforms';
 import {
   buildTileRow,
+  buildTrackWithTileCount,
   DEFAULT_STARTED_AT,
   HOME_X,
   HOME_Y,
@@ -182,4 +183,15 @@ it('does not download a Strava activity that the archive provided', async () => 
 
   expect(job.skippedCounts).toEqual({ duplicate: 1 });
   expect(rider.countDownloads(activity.id)).toBe(0);
+});
+
+it('skips an activity of more than 50,000 tiles as too_large', async () => {
+  const rider = await createPlatformRider(server, 'strava');
+  const [points] = buildTrackWithTileCount(50_001);
+  rider.account.addActivity(buildActivity(0, { points }));
+
+  expect(await rider.connect()).toMatchObject({
+    state: 'done',
+    skippedCounts: { too_large: 1 },
+  });
 });

@@ -11,6 +11,7 @@ import {
   buildTileBlock,
   buildTileRow,
   buildTrack,
+  buildTrackWithTileCount,
   DEFAULT_STARTED_AT,
   getStartOnDay,
   HOME_X,
@@ -215,6 +216,15 @@ describe('bad input', () => {
 
     expectError(response, 413, 'too_large');
     expect(response.body.error.message).toContain('500000 points');
+  });
+
+  it('returns 413 for a track that crosses more than 50,000 tiles', async () => {
+    const segments = buildTrackWithTileCount(50_001);
+
+    const response = await postRide(buildRideUpload({ segments }));
+
+    expectError(response, 413, 'too_large');
+    expect(response.body.error.message).toContain('50000 tiles');
   });
 
   it('returns 413 before parsing millions of JSON values', async () => {

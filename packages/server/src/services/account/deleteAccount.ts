@@ -11,6 +11,8 @@ import { deleteRateLimitCounters } from '../rateLimits';
 import { getUserUploadDirectory } from '../uploadDirectory';
 import { lockUser } from './users';
 
+const MAX_REMOVAL_RETRY_COUNT = 3;
+
 export async function deleteAccount(
   { database, config }: AppContext,
   userId: string
@@ -26,5 +28,7 @@ export async function deleteAccount(
   await rm(getUserUploadDirectory(config, userId), {
     recursive: true,
     force: true,
+    // A running import can add a file while the directory is being removed.
+    maxRetries: MAX_REMOVAL_RETRY_COUNT,
   });
 }

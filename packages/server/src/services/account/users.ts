@@ -69,8 +69,16 @@ export async function updateUser(
   user: UserRow,
   update: AccountUpdate
 ): Promise<User> {
-  if (Object.keys(update).length > 0) {
-    await queryable.update(users).set(update).where(eq(users.id, user.id));
+  if (Object.keys(update).length === 0) {
+    return serializeUser(user);
   }
-  return serializeUser({ ...user, ...update });
+  const [updatedUser] = await queryable
+    .update(users)
+    .set(update)
+    .where(eq(users.id, user.id))
+    .returning();
+  if (!updatedUser) {
+    throw new AccountDeletedError();
+  }
+  return serializeUser(updatedUser);
 }

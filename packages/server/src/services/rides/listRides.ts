@@ -14,7 +14,7 @@ import type { Queryable } from '../../db/client';
 import { rides, type RideRow } from '../../db/schema/rides';
 import { ApiError } from '../../errors';
 import { addMilliseconds, MS_PER_DAY } from '../durations';
-import { serializeRide } from './rides';
+import { serializeRide } from './rideQueries';
 
 const MAX_MONTH_LENGTH_MS = 32 * MS_PER_DAY;
 

@@ -15,6 +15,7 @@ import {
 } from '@quadrello/shared';
 import { cleanTitle } from '../activityFiles/titles';
 import { encodeTrack } from './trackCodec';
+import { checkTrackLimits } from './trackLimits';
 
 export interface RecordingInput {
   /** Defaults to a random id. */
@@ -67,7 +68,10 @@ export function computeTrackFigures(
   return { ...summary, polyline };
 }
 
-/** Returns null when the track is too short for a ride. */
+/**
+ * Returns null when the track is too short for a ride, and throws
+ * TrackLimitError when it is too large.
+ */
 export function prepareRecording(
   input: RecordingInput,
   { hrUploadAllowed }: { hrUploadAllowed: boolean }
@@ -75,6 +79,7 @@ export function prepareRecording(
   const segments = filterTrack(
     hrUploadAllowed ? input.segments : stripHeartRate(input.segments)
   );
+  checkTrackLimits(segments);
   const figures = computeTrackFigures(segments);
   if (!figures) {
     return null;

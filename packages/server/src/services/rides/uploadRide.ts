@@ -19,7 +19,7 @@ import type { UserRow } from '../../db/schema/users';
 import { ApiError } from '../../errors';
 import { lockUser } from '../account/users';
 import { prepareRecording } from './prepareRecording';
-import { getRide } from './rides';
+import { getRide } from './rideQueries';
 import { storeRecordings } from './storeRecordings';
 
 interface UploadResult {

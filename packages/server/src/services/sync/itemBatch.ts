@@ -4,6 +4,7 @@ import type { SkippedFile, SkipReason } from '@quadrello/shared';
 import type { Transaction } from '../../db/client';
 import type { PlatformItemRow } from '../../db/schema/connections';
 import { isPlatformError } from '../platforms/platformError';
+import { TrackLimitError } from '../rides/trackLimits';
 import {
   deleteItems,
   markItemsProcessed,
@@ -21,6 +22,9 @@ export type BatchEntry<Content> = ItemResult<Content> &
 
 /** Rethrows an error that concerns more than the one item. */
 function toSkipResult(error: unknown): ItemResult<never> {
+  if (error instanceof TrackLimitError) {
+    return { reason: 'too_large' };
+  }
   if (isPlatformError(error, 'malformed_response')) {
     return { reason: 'corrupt' };
   }

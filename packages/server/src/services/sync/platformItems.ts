@@ -1,7 +1,7 @@
 // The activities and routes that a platform has listed. The pending ones are a
 // sync's work queue; the others prevent a second download.
 
-import { and, count, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client';
 import { isAnyOf } from '../../db/operators';
 import {
@@ -96,11 +96,10 @@ export async function countPendingItems(
   queryable: Queryable,
   key: ItemListKey
 ): Promise<number> {
-  const [{ itemCount }] = await queryable
-    .select({ itemCount: count() })
-    .from(platformItems)
-    .where(and(isInList(key), platformItems.isPending));
-  return itemCount;
+  return queryable.$count(
+    platformItems,
+    and(isInList(key), platformItems.isPending)
+  );
 }
 
 export async function markItemsProcessed(

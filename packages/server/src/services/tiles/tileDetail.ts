@@ -6,7 +6,7 @@ import type { Queryable } from '../../db/client';
 import { rides } from '../../db/schema/rides';
 import { tiles } from '../../db/schema/tiles';
 import { ApiError } from '../../errors';
-import { serializeRide } from '../rides/rides';
+import { serializeRide } from '../rides/rideQueries';
 
 export async function getTileDetail(
   queryable: Queryable,

@@ -1,8 +1,11 @@
 // Tests the preparation of a recording.
 
-import { decodePolyline } from '@quadrello/shared';
+import { decodePolyline, MAX_RIDE_POINT_COUNT } from '@quadrello/shared';
 import { expect, it } from 'vitest';
-import { buildTrack } from '../../../__tests__/support/tracks';
+import {
+  buildTrack,
+  buildTrackWithTileCount,
+} from '../../../__tests__/support/tracks';
 import { prepareRecording } from '../prepareRecording';
 
 function prepareFileRecording(fields) {
@@ -41,4 +44,17 @@ it('bounds the thumbnail of a track that jumps between two positions', () => {
   });
 
   expect(decodePolyline(polyline).length).toBeLessThanOrEqual(2001);
+});
+
+it('accepts a track that crosses exactly 50,000 tiles', () => {
+  const segments = buildTrackWithTileCount(50_000);
+
+  expect(prepareFileRecording({ segments }).tileVisits).toHaveLength(50_000);
+});
+
+it('throws for more points than a ride may have', () => {
+  const [[point]] = buildTrack();
+  const segments = [Array(MAX_RIDE_POINT_COUNT + 1).fill(point)];
+
+  expect(() => prepareFileRecording({ segments })).toThrow('500000 points');
 });

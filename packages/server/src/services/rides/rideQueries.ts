@@ -1,4 +1,4 @@
-// Reads, renames and deletes one ride, by its id or that of any of its recordings.
+// Reads one ride, by its id or that of any of its recordings.
 
 import {
   encodeApiSegments,
@@ -7,20 +7,12 @@ import {
   type TrackSegment,
 } from '@quadrello/shared';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { runTransaction, type Database, type Queryable } from '../../db/client';
-import {
-  recordings,
-  rides,
-  tombstones,
-  type RideRow,
-} from '../../db/schema/rides';
+import type { Queryable } from '../../db/client';
+import { recordings, rides, type RideRow } from '../../db/schema/rides';
 import { tiles } from '../../db/schema/tiles';
 import { ApiError } from '../../errors';
-import { lockUser } from '../account/users';
-import { cleanTitle } from '../activityFiles/titles';
 import { loadRideGroups, type RideGroup } from './rideGroups';
 import { loadRideTrack } from './rideTrack';
-import { saveRideGroups } from './saveRideGroups';
 
 export function serializeRide({
   arrivalOrder,
@@ -43,7 +35,7 @@ function resolveRideId(id: string): SQL {
   )`;
 }
 
-function hasRideId(userId: string, id: string): SQL | undefined {
+export function hasRideId(userId: string, id: string): SQL | undefined {
   return and(eq(rides.userId, userId), eq(rides.id, resolveRideId(id)));
 }
 
@@ -51,7 +43,7 @@ function createNotFoundError(id: string): ApiError {
   return new ApiError(404, 'not_found', `ride ${id} does not exist`);
 }
 
-async function getRideGroup(
+export async function getRideGroup(
   queryable: Queryable,
   userId: string,
   id: string
@@ -107,43 +99,4 @@ export async function getRideDetail(
     segments: encodeApiSegments(segments),
     newTiles: newTiles.map(({ x, y }) => [x, y]),
   };
-}
-
-export function renameRide(
-  database: Database,
-  userId: string,
-  id: string,
-  title: string
-): Promise<Ride> {
-  return runTransaction(database, async transaction => {
-    // Without the lock, a concurrent merge would write the old title back.
-    await lockUser(transaction, userId);
-    await transaction
-      .update(rides)
-      .set({ customTitle: cleanTitle(title) })
-      .where(hasRideId(userId, id));
-    return getRide(transaction, userId, id);
-  });
-}
-
-export function deleteRide(
-  database: Database,
-  userId: string,
-  id: string
-): Promise<void> {
-  return runTransaction(database, async transaction => {
-    await lockUser(transaction, userId);
-    const group = await getRideGroup(transaction, userId, id);
-    await transaction.insert(tombstones).values(
-      group.recordings.map(recording => ({
-        userId,
-        recordingId: recording.id,
-        platform: recording.platform,
-        externalId: recording.externalId,
-        startedAtMs: recording.startedAtMs,
-        bridgedDistanceM: recording.bridgedDistanceM,
-      }))
-    );
-    await saveRideGroups(transaction, userId, [{ ...group, recordings: [] }]);
-  });
 }

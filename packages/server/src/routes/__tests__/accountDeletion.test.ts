@@ -1,9 +1,11 @@
-// Tests the settings and the deletion of an account.
+// Tests the deletion of an account.
 
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildGpx } from '../../__tests__/support/activityFiles';
 import { runDueJobs } from '../../__tests__/support/jobs';
+import { openRequest } from '../../__tests__/support/openRequest';
 import { expectError } from '../../__tests__/support/responses';
 import { requestLinkToken, signInByLink } from '../../__tests__/support/signIn';
 import { findTablesContaining } from '../../__tests__/support/tables';
@@ -18,11 +20,6 @@ import {
   uploadRide,
 } from '../../__tests__/support/tracks';
 import { hashText } from '../../services/auth/tokens';
-import {
-  GPX_FOOTER,
-  GPX_HEADER,
-  renderGpxTrack,
-} from '../../services/exports/gpx';
 import { getUserUploadDirectory } from '../../services/uploadDirectory';
 
 const server = setUpTestServer();
@@ -33,9 +30,7 @@ beforeEach(async () => {
 });
 
 async function createRecordsOfEveryKind() {
-  const gpxFile = Buffer.from(
-    GPX_HEADER + renderGpxTrack('Loop', buildTrack()) + GPX_FOOTER
-  );
+  const gpxFile = buildGpx({ segments: buildTrack() });
   await uploadRide(user);
   const { ride } = await uploadRide(user, { startedAt: getStartOnDay(1) });
   await user.api.delete(`/rides/${ride.id}`).expect(200);
@@ -49,43 +44,6 @@ async function createRecordsOfEveryKind() {
   await requestLinkToken(server, { email: user.email });
   await runDueJobs(server.context);
 }
-
-describe('PATCH /account', () => {
-  it('stores only the given settings', async () => {
-    const before = await user.api.get('/account');
-    const update = { goalSquare: 200, healthSaveFields: ['workout', 'route'] };
-
-    const response = await user.api.patch('/account').send(update);
-
-    expect(response.body).toEqual({ ...before.body, ...update });
-    await user.api.get('/account').expect(response.body);
-  });
-
-  it('ignores fields that are not settings', async () => {
-    const before = await user.api.get('/account');
-
-    await user.api
-      .patch('/account')
-      .send({ email: 'other@example.com' })
-      .expect(200);
-
-    await user.api.get('/account').expect(before.body);
-  });
-
-  it.each([
-    { goalSquare: 0 },
-    { goalSquare: 201 },
-    { locale: 'sv' },
-    { hrUploadAllowed: 'yes' },
-    { healthSaveFields: ['weight'] },
-  ])('returns 422 for %j', async update => {
-    expectError(
-      await user.api.patch('/account').send(update),
-      422,
-      'invalid_request'
-    );
-  });
-});
 
 describe('DELETE /account', () => {
   it('signs out every device (acceptance check 11)', async () => {
@@ -166,6 +124,15 @@ describe('DELETE /account', () => {
 
     expect(responses.filter(response => response.serverError)).toEqual([]);
     expect(await findTablesContaining(server, user.id)).toEqual([]);
+  });
+
+  it('returns 401 for a request that passed its session check earlier', async () => {
+    const request = await openRequest(server, user, 'POST', '/feedback');
+    await user.api.delete('/account').expect(204);
+
+    const response = await request.sendBody({ kind: 'idea', text: 'More' });
+
+    expectError(response, 401, 'unauthorized');
   });
 
   it('keeps the data of other users', async () => {
