@@ -4,34 +4,52 @@
 import { getTileX, GRID_SIZE, type TileId } from './grid';
 import type { TileSet } from './tileSet';
 
-const NEIGHBOR_OFFSETS = [-GRID_SIZE, -1, 1, GRID_SIZE];
-
 function findEnclosedTiles({ sortedIds }: TileSet): Set<TileId> {
-  const claimedIds = new Set(sortedIds);
-  return new Set(
-    sortedIds.filter(
-      (tileId, index) =>
-        sortedIds[index - 1] === tileId - 1 &&
-        sortedIds[index + 1] === tileId + 1 &&
-        claimedIds.has(tileId - GRID_SIZE) &&
-        claimedIds.has(tileId + GRID_SIZE) &&
-        getTileX(tileId) > 0 &&
-        getTileX(tileId) < GRID_SIZE - 1
-    )
-  );
+  const enclosedIds = new Set<TileId>();
+  const lastIndex = sortedIds.length - 1;
+  let northIndex = 0;
+  let southIndex = 0;
+  for (let index = 1; index < lastIndex; index++) {
+    const hasRowNeighbors = sortedIds[index + 1] - sortedIds[index - 1] === 2;
+    if (!hasRowNeighbors) {
+      continue;
+    }
+    const tileId = sortedIds[index];
+    const northId = tileId - GRID_SIZE;
+    const southId = tileId + GRID_SIZE;
+    while (sortedIds[northIndex] < northId) {
+      northIndex++;
+    }
+    while (sortedIds[southIndex] < southId) {
+      southIndex++;
+    }
+    if (
+      sortedIds[northIndex] === northId &&
+      sortedIds[southIndex] === southId &&
+      // The neighbours of a tile at the antimeridian would be in other rows.
+      getTileX(tileId + 1) > 1
+    ) {
+      enclosedIds.add(tileId);
+    }
+  }
+  return enclosedIds;
 }
 
 /** Removes the component of `startId` from `tileIds` and returns its size. */
 function removeComponent(tileIds: Set<TileId>, startId: TileId): number {
-  const componentIds = [startId];
-  tileIds.delete(startId);
+  const componentIds: TileId[] = [];
+  const visitTile = (tileId: TileId): void => {
+    if (tileIds.delete(tileId)) {
+      componentIds.push(tileId);
+    }
+  };
+  visitTile(startId);
   // The iteration also visits the ids that it appends.
   for (const tileId of componentIds) {
-    for (const offset of NEIGHBOR_OFFSETS) {
-      if (tileIds.delete(tileId + offset)) {
-        componentIds.push(tileId + offset);
-      }
-    }
+    visitTile(tileId - GRID_SIZE);
+    visitTile(tileId - 1);
+    visitTile(tileId + 1);
+    visitTile(tileId + GRID_SIZE);
   }
   return componentIds.length;
 }

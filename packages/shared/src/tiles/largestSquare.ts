@@ -7,41 +7,43 @@ import type { TileSet } from './tileSet';
 
 /** Among equal squares, returns the one with the smallest y, then x. */
 export function findLargestSquare({ sortedIds }: TileSet): TileBlock | null {
+  const tileCount = sortedIds.length;
+  if (tileCount === 0) {
+    return null;
+  }
   // sizes[index] is the largest square whose south-east tile is sortedIds[index].
-  const sizes = new Uint16Array(sortedIds.length);
-  let largestSquare: TileBlock | null = null;
-  let largestSize = 0;
-  let northWestIndex = 0;
+  const sizes = new Uint16Array(tileCount).fill(1);
+  let largestSize = 1;
+  let largestIndex = 0;
+  let northIndex = 0;
 
-  for (let index = 0; index < sortedIds.length; index++) {
+  for (let index = 1; index < tileCount; index++) {
     const tileId = sortedIds[index];
-    const northWestId = tileId - GRID_SIZE - 1;
-    while (sortedIds[northWestIndex] < northWestId) {
-      northWestIndex++;
+    if (sortedIds[index - 1] !== tileId - 1) {
+      continue;
     }
-    const hasAllNeighbors =
-      sortedIds[northWestIndex] === northWestId &&
-      sortedIds[northWestIndex + 1] === northWestId + 1 &&
-      sortedIds[index - 1] === tileId - 1 &&
-      getTileX(tileId) > 0;
-    const size = hasAllNeighbors
-      ? 1 +
-        Math.min(
-          sizes[northWestIndex],
-          sizes[northWestIndex + 1],
-          sizes[index - 1]
-        )
-      : 1;
-    sizes[index] = size;
-
-    if (size > largestSize) {
-      largestSize = size;
-      largestSquare = {
-        x: getTileX(tileId) - size + 1,
-        y: getTileY(tileId) - size + 1,
-        size,
-      };
+    const northId = tileId - GRID_SIZE;
+    while (sortedIds[northIndex] < northId) {
+      northIndex++;
+    }
+    if (
+      sortedIds[northIndex] === northId &&
+      sortedIds[northIndex - 1] === northId - 1 &&
+      tileId % GRID_SIZE > 0
+    ) {
+      const size =
+        1 +
+        Math.min(sizes[northIndex - 1], sizes[northIndex], sizes[index - 1]);
+      sizes[index] = size;
+      if (size > largestSize) {
+        largestSize = size;
+        largestIndex = index;
+      }
     }
   }
-  return largestSquare;
+  return {
+    x: getTileX(sortedIds[largestIndex]) - largestSize + 1,
+    y: getTileY(sortedIds[largestIndex]) - largestSize + 1,
+    size: largestSize,
+  };
 }

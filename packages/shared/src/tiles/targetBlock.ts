@@ -4,6 +4,7 @@
 import { getTileId, getTileX, getTileY, GRID_SIZE, type TileId } from './grid';
 import {
   countOverlappingTiles,
+  countTilesByBlock,
   getUnclaimedTileIds,
   type TileBlock,
 } from './tileBlock';
@@ -33,13 +34,7 @@ function getSearchRegions(
   blockSize: number
 ): SearchRegion[] {
   const size = Math.max(blockSize, MIN_REGION_SIZE);
-  const tileCounts = new Map<TileId, number>();
-  claimedTiles.sortedIds.forEach(tileId => {
-    const x = getTileX(tileId);
-    const y = getTileY(tileId);
-    const originId = getTileId(x - (x % size), y - (y % size));
-    tileCounts.set(originId, (tileCounts.get(originId) ?? 0) + 1);
-  });
+  const tileCounts = countTilesByBlock(claimedTiles, size);
 
   // A block extends at most into the regions east and south of its own.
   const regions = new Map<TileId, SearchRegion>();
@@ -87,11 +82,13 @@ function searchRegion(
   const columnCounts = new Int32Array(lastX + size - region.x);
   const addRow = (y: number, increment: number): void => {
     const startId = getTileId(region.x, y);
-    claimedTiles
-      .getRange(startId, startId + columnCounts.length)
-      .forEach(tileId => {
-        columnCounts[tileId - startId] += increment;
-      });
+    const rowIds = claimedTiles.getRange(
+      startId,
+      startId + columnCounts.length
+    );
+    for (let index = rowIds.length - 1; index >= 0; index--) {
+      columnCounts[rowIds[index] - startId] += increment;
+    }
   };
 
   for (let y = region.y; y < region.y + size - 1; y++) {

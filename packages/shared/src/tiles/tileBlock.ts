@@ -4,6 +4,7 @@ import {
   getTileId,
   getTileX,
   getTileY,
+  GRID_SIZE,
   unprojectX,
   unprojectY,
   type TileId,
@@ -88,4 +89,31 @@ export function getUnclaimedTileIds(
     }
   }
   return unclaimedIds;
+}
+
+/**
+ * Divides the grid into blocks of `size` and counts the tiles of each. The keys
+ * are the north-west tiles of the blocks that have any.
+ */
+export function countTilesByBlock(
+  { sortedIds }: TileSet,
+  size: number
+): Map<TileId, number> {
+  const tileCounts = new Map<TileId, number>();
+  let index = 0;
+  // Each iteration counts one row of one block.
+  while (index < sortedIds.length) {
+    const startIndex = index;
+    const x = sortedIds[index] % GRID_SIZE;
+    const rowStartId = sortedIds[index] - x;
+    const left = x - (x % size);
+    const endId = rowStartId + Math.min(left + size, GRID_SIZE);
+    while (sortedIds[index] < endId) {
+      index++;
+    }
+    const originId = rowStartId - (rowStartId % (size * GRID_SIZE)) + left;
+    const previousCount = tileCounts.get(originId) ?? 0;
+    tileCounts.set(originId, previousCount + index - startIndex);
+  }
+  return tileCounts;
 }
