@@ -35,9 +35,14 @@ export interface MapContent {
 
 export function useMapGeometries(
   content: MapContent,
-  tileWindow: TileWindow | null
+  tileWindow: TileWindow | null,
+  isVisible: boolean
 ): MapGeometries {
-  const claimedTiles = useAppSelector(selectClaimedTiles);
+  // A map below another screen keeps its tiles until it is visible again.
+  const claimedTiles = useAppSelector(
+    selectClaimedTiles,
+    (previous, next) => previous === next || !isVisible
+  );
   const square = useAppSelector(selectSquare);
   const { newTileIds, targetTileIds, selectedTileId, latestTileId } = content;
   const { route, rejoinTarget, trackParts, trackTail, position } = content;

@@ -1,5 +1,6 @@
 // Builds the map's layers from their geometries, the theme and the pulses.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from '../context/ThemeContext';
 import { buildMapLayers } from '../helpers/map/layers';
 import type { TileWindow } from '../helpers/map/tileWindow';
@@ -15,7 +16,8 @@ export function useMapLayers(
 ): MapLayer[] {
   const theme = useTheme();
   const square = useAppSelector(selectSquare);
-  return buildMapLayers(useMapGeometries(content, tileWindow), {
+  const geometries = useMapGeometries(content, tileWindow, useIsFocused());
+  return buildMapLayers(geometries, {
     theme,
     gridOpacity: tileWindow?.gridOpacity ?? 0,
     isTilePulsing: usePulse(content.latestTileId),

@@ -14,7 +14,7 @@ import {
 import {
   expandToWholeTiles,
   getTileRectangle,
-  mergeTileRectangles,
+  getVisibleRectangles,
   TARGET_TILE_INSET,
 } from '../../helpers/map/tileRectangles';
 import LinePath from './LinePath';
@@ -36,7 +36,11 @@ export default function RouteDrawing({
   const line = decodePolyline(polyline);
   const frame = fitDrawingFrame(line, SIZE);
   const linePath = buildLinePath(frame, line);
-  const claimed = mergeTileRectangles(claimedTiles, expandToWholeTiles(frame));
+  const claimed = getVisibleRectangles(
+    claimedTiles,
+    expandToWholeTiles(frame),
+    frame.tileSize
+  );
   const unclaimed = unclaimedTileIds.map(tileId =>
     getTileRectangle(tileId, TARGET_TILE_INSET)
   );

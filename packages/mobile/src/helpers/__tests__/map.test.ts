@@ -11,7 +11,10 @@ import { getHomeOffset } from '../../__tests__/support/tracks';
 import { computeCamera } from '../map/camera';
 import { buildLinesGeometry } from '../map/lineGeometry';
 import { getRegionBlock } from '../map/region';
-import { mergeTileRectangles } from '../map/tileRectangles';
+import {
+  getVisibleRectangles,
+  mergeTileRectangles,
+} from '../map/tileRectangles';
 import { updateTileWindow } from '../map/tileWindow';
 import { buildTrackLine, extendTrackLine } from '../trackLine';
 
@@ -41,6 +44,23 @@ describe('mergeTileRectangles', () => {
   it('returns one rectangle for a full block', () => {
     expect(mergeTileRectangles(TileSet.from(listTileIds(AREA)), AREA)).toEqual([
       AREA,
+    ]);
+  });
+});
+
+describe('getVisibleRectangles', () => {
+  const AREA = { left: 0, top: 0, right: 100, bottom: 100 };
+  const TILES = TileSet.from([getTileId(9, 5), getTileId(14, 7)]);
+
+  it('returns exact tiles while a tile is at least a point wide', () => {
+    expect(getVisibleRectangles(TILES, AREA, 1).flatMap(listTileIds)).toEqual([
+      ...TILES,
+    ]);
+  });
+
+  it('returns the blocks that contain tiles when a tile is smaller', () => {
+    expect(getVisibleRectangles(TILES, AREA, 1 / 4)).toEqual([
+      { left: 8, top: 4, right: 16, bottom: 8 },
     ]);
   });
 });

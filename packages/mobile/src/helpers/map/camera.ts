@@ -34,6 +34,11 @@ export interface MapFrame {
   bottomInset: number;
 }
 
+/** Returns the width of a tile in points. */
+export function getTileSize(zoom: number): number {
+  return TILE_SIZE_AT_TILE_ZOOM * 2 ** (zoom - TILE_ZOOM);
+}
+
 /** `positions` must not be empty. */
 export function getPositionBounds(positions: readonly Position[]): GeoBounds {
   return unwrapLongitudes(positions).reduce(
@@ -89,7 +94,7 @@ function fitBounds(bounds: GeoBounds, frame: MapFrame): CenteredFocus {
 export function computeCamera(focus: MapFocus, frame: MapFrame): CenteredFocus {
   const { center, zoom } =
     'bounds' in focus ? fitBounds(focus.bounds, frame) : focus;
-  const tileSize = TILE_SIZE_AT_TILE_ZOOM * 2 ** (zoom - TILE_ZOOM);
+  const tileSize = getTileSize(zoom);
   const offsetTiles = (frame.bottomInset - frame.topInset) / 2 / tileSize;
   return {
     center: {

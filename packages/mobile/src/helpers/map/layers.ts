@@ -18,7 +18,7 @@ type GeometryName =
   | 'trackTail'
   | 'position';
 
-type MapGeometries = Record<GeometryName, Geometry | null>;
+export type MapGeometries = Record<GeometryName, Geometry | null>;
 
 interface PaintOptions {
   theme: Theme;

@@ -11,9 +11,10 @@ import {
   type TileSet,
 } from '@quadrello/shared';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
+import { getTileSize } from './camera';
 import {
   getTileRectangle,
-  mergeTileRectangles,
+  getVisibleRectangles,
   type TileRectangle,
 } from './tileRectangles';
 import type { TileWindow } from './tileWindow';
@@ -63,9 +64,10 @@ export function buildTilesGeometry(
 
 export function buildClaimedGeometry(
   tiles: TileSet,
-  area: TileRectangle
+  tileWindow: TileWindow
 ): MultiPolygon | null {
-  return buildPolygons(mergeTileRectangles(tiles, area));
+  const tileSize = getTileSize(tileWindow.zoomLevel);
+  return buildPolygons(getVisibleRectangles(tiles, tileWindow, tileSize));
 }
 
 export function buildGridGeometry(

@@ -1,14 +1,15 @@
 // Rectangles in tile space, and the claimed tiles merged into few of them.
 
 import {
+  countTilesByBlock,
   getTileCoordinates,
   getTileId,
   GRID_SIZE,
   projectLatitude,
   projectLongitude,
+  TileSet,
   type GeoBounds,
   type TileId,
-  type TileSet,
 } from '@quadrello/shared';
 
 /** `right` and `bottom` are exclusive. */
@@ -105,4 +106,43 @@ export function mergeTileRectangles(
     }
   }
   return rectangles;
+}
+
+function scaleRectangle(
+  { left, top, right, bottom }: TileRectangle,
+  factor: number
+): TileRectangle {
+  return {
+    left: left * factor,
+    top: top * factor,
+    right: right * factor,
+    bottom: bottom * factor,
+  };
+}
+
+/**
+ * Returns the rectangles to draw when a tile is `tileSize` points wide. Tiles
+ * under a point wide are drawn as the blocks of about a point that contain them.
+ */
+export function getVisibleRectangles(
+  tiles: TileSet,
+  area: TileRectangle,
+  tileSize: number
+): TileRectangle[] {
+  const blockSize = Math.floor(1 / tileSize);
+  if (blockSize <= 1) {
+    return mergeTileRectangles(tiles, area);
+  }
+  const areaRows = new TileSet(
+    tiles.getRange(getTileId(0, area.top), getTileId(0, area.bottom))
+  );
+  // Dividing the id of a block's origin divides both of its coordinates.
+  const blockIds = Array.from(
+    countTilesByBlock(areaRows, blockSize).keys(),
+    originId => originId / blockSize
+  );
+  return mergeTileRectangles(
+    TileSet.from(blockIds),
+    expandToWholeTiles(scaleRectangle(area, 1 / blockSize))
+  ).map(rectangle => scaleRectangle(rectangle, blockSize));
 }
