@@ -10,7 +10,7 @@ import {
   IMPORT_ARCHIVE_TASK,
   IMPORT_FILE_TASK,
 } from '../services/imports/queueImport';
-import { removeAbandonedUploads } from '../services/imports/uploads';
+import { removeAbandonedUploads } from '../services/imports/abandonedUploads';
 import { SYNC_STEP_TASK } from '../services/sync/syncLifecycle';
 import { createImportTask } from './importTask';
 import { createRevokeTokensTask } from './revokeTokensTask';

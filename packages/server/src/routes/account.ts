@@ -14,7 +14,7 @@ import {
   redeemExportTicket,
 } from '../services/auth/exportTickets';
 import { createRideArchive } from '../services/exports/rideArchive';
-import { sendDownload } from './download';
+import { sendDownload } from './helpers/download';
 
 export function createAccountRouter(context: AppContext): Router {
   const router = Router();

@@ -1,7 +1,12 @@
 // /imports: uploads of activity files and archives, and the state of their jobs.
 
 import { MAX_ARCHIVE_BYTES, MAX_UPLOAD_FILE_BYTES } from '@quadrello/shared';
-import { Router, type Request, type Response } from 'express';
+import {
+  Router,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import { getSessionUser } from '../middleware/authenticate';
@@ -14,8 +19,14 @@ import {
   queueImport,
   type ReceivedUpload,
 } from '../services/imports/queueImport';
-import { receiveFileToDisk } from './fileUpload';
-import { parseIdParameter } from './parameters';
+import { receiveFileToDisk } from './helpers/fileUpload';
+import { parseIdParameter } from './helpers/parameters';
+
+type UploadReceiver = (
+  request: Request,
+  response: Response,
+  uploadPath: string
+) => Promise<ReceivedUpload>;
 
 async function receiveActivityFile(
   request: Request,
@@ -53,26 +64,24 @@ async function receiveArchive(
   return { fileName, kind: 'zip' };
 }
 
+function createUploadHandler(
+  context: AppContext,
+  receiveUpload: UploadReceiver
+): RequestHandler {
+  return async (request, response) => {
+    const userId = getSessionUser(response).id;
+    const job = await queueImport(context, userId, uploadPath =>
+      receiveUpload(request, response, uploadPath)
+    );
+    response.status(202).json(job);
+  };
+}
+
 export function createImportsRouter(context: AppContext): Router {
   const router = Router();
 
-  router.post('/', async (request, response) => {
-    const job = await queueImport(
-      context,
-      getSessionUser(response).id,
-      uploadPath => receiveActivityFile(request, response, uploadPath)
-    );
-    response.status(202).json(job);
-  });
-
-  router.post('/archive', async (request, response) => {
-    const job = await queueImport(
-      context,
-      getSessionUser(response).id,
-      uploadPath => receiveArchive(request, response, uploadPath)
-    );
-    response.status(202).json(job);
-  });
+  router.post('/', createUploadHandler(context, receiveActivityFile));
+  router.post('/archive', createUploadHandler(context, receiveArchive));
 
   router.get('/', async (_request, response) => {
     const userId = getSessionUser(response).id;

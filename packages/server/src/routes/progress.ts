@@ -4,7 +4,7 @@ import { Router } from 'express';
 import type { AppContext } from '../context';
 import { getSessionUser } from '../middleware/authenticate';
 import { getProgress } from '../services/tiles/progress';
-import { parseTimeZone } from './parameters';
+import { parseTimeZone } from './helpers/parameters';
 
 export function createProgressRouter({ database }: AppContext): Router {
   return Router().get('/', async (request, response) => {

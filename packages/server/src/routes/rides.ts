@@ -10,8 +10,8 @@ import { renameRide } from '../services/rides/renameRide';
 import { getRideDetail } from '../services/rides/rideQueries';
 import { uploadRide } from '../services/rides/uploadRide';
 import { getScore } from '../services/tiles/scores';
-import { parseIdParameter, parseTimeZone } from './parameters';
-import { parseRideUpload, readRideJson } from './rideUploadBody';
+import { parseIdParameter, parseTimeZone } from './helpers/parameters';
+import { parseRideUpload, readRideJson } from './helpers/rideUploadBody';
 
 export function createRidesRouter(context: AppContext): Router {
   const { database } = context;

@@ -7,8 +7,8 @@ import { getSessionUser } from '../middleware/authenticate';
 import { importRoute } from '../services/plannedRoutes/importRoute';
 import { getRoute, listRoutes } from '../services/plannedRoutes/routeQueries';
 import { deleteRoute } from '../services/plannedRoutes/routeStore';
-import { receiveFileInMemory } from './fileUpload';
-import { parseIdParameter } from './parameters';
+import { receiveFileInMemory } from './helpers/fileUpload';
+import { parseIdParameter } from './helpers/parameters';
 
 export function createRoutesRouter(context: AppContext): Router {
   const router = Router();

@@ -4,7 +4,7 @@ import { Router } from 'express';
 import type { AppContext } from '../context';
 import { getSessionUser } from '../middleware/authenticate';
 import { getScore } from '../services/tiles/scores';
-import { parseTimeZone } from './parameters';
+import { parseTimeZone } from './helpers/parameters';
 
 export function createScoreRouter(context: AppContext): Router {
   return Router().get('/', async (request, response) => {

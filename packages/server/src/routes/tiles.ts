@@ -15,7 +15,7 @@ import { getSessionUser } from '../middleware/authenticate';
 import { createTileExport } from '../services/exports/tileExport';
 import { getClaimedTiles } from '../services/tiles/scores';
 import { getTileDetail } from '../services/tiles/tileDetail';
-import { sendDownload } from './download';
+import { sendDownload } from './helpers/download';
 
 function computeEntityTag({ sortedIds }: TileSet): string {
   return `W/"${createHash('sha256').update(sortedIds).digest('base64url')}"`;

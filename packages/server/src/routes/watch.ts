@@ -4,7 +4,7 @@ import { Router } from 'express';
 import type { AppContext } from '../context';
 import { getSessionUser } from '../middleware/authenticate';
 import { getWatchSummary } from '../services/watchSummary';
-import { parseTimeZone } from './parameters';
+import { parseTimeZone } from './helpers/parameters';
 
 export function createWatchRouter(context: AppContext): Router {
   return Router().get('/summary', async (request, response) => {

@@ -1,4 +1,5 @@
-// Runs once before the server's tests: checks PostgreSQL and bundles the parser.
+// Runs once before the server's tests: checks PostgreSQL, and bundles the entries
+// of threads and child processes, each of which would otherwise compile the source.
 
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -6,11 +7,8 @@ import type { TestProject } from 'vitest/node';
 import { checkDatabaseConnection } from '../../../../../dev/database';
 import { BUILD_OPTIONS } from '../../../buildOptions';
 
-const PARSER_SOURCE_URL = new URL('../../parserWorker.ts', import.meta.url);
-const PARSER_BUNDLE_URL = new URL(
-  '../../../.output/parserWorker.js',
-  import.meta.url
-);
+const PACKAGE_URL = new URL('../../../', import.meta.url);
+const OUTPUT_URL = new URL('.output/', PACKAGE_URL);
 
 export async function setup(project: TestProject) {
   await checkDatabaseConnection().catch(error => {
@@ -18,11 +16,13 @@ export async function setup(project: TestProject) {
     process.exit(1);
   });
 
-  // Otherwise every parser thread of every test file would compile the source.
   await build({
     ...BUILD_OPTIONS,
-    entryPoints: [fileURLToPath(PARSER_SOURCE_URL)],
-    outfile: fileURLToPath(PARSER_BUNDLE_URL),
+    absWorkingDir: fileURLToPath(PACKAGE_URL),
+    entryPoints: ['src/parserWorker.ts', 'src/jobs/__tests__/serverProcess.ts'],
+    entryNames: '[name]',
+    outdir: fileURLToPath(OUTPUT_URL),
   });
-  project.provide('parserWorkerUrl', PARSER_BUNDLE_URL.href);
+  project.provide('parserWorkerUrl', `${OUTPUT_URL}parserWorker.js`);
+  project.provide('serverProcessUrl', `${OUTPUT_URL}serverProcess.js`);
 }

@@ -9,7 +9,7 @@ import {
 import { onTestFinished, vi } from 'vitest';
 import type { Config } from '../../config/config';
 import type { Database } from '../../db/client';
-import { getUserUploadDirectory } from '../../services/uploadDirectory';
+import { getUserUploadDirectory } from '../../services/imports/uploads';
 import { buildGpx, buildRideSegments } from './activityFiles';
 import { buildZip } from './archives';
 import { POLL_OPTIONS } from './jobs';

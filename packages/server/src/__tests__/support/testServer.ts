@@ -37,7 +37,7 @@ export interface TestServer {
 
 export const TEST_PUBLIC_URL = 'https://quadrello.test';
 // A project without the server's globalSetup runs the parser from source.
-export const SOURCE_PARSER_WORKER_URL = new URL(
+const TEST_PARSER_WORKER_URL = new URL(
   inject('parserWorkerUrl') ?? '../../../../../dev/parserWorker.js',
   import.meta.url
 );
@@ -86,7 +86,7 @@ export function setUpTestServer(options: TestServerOptions = {}) {
     });
     const overrides: ContextOverrides = {
       clock: server.clock,
-      parserWorkerUrl: SOURCE_PARSER_WORKER_URL,
+      parserWorkerUrl: TEST_PARSER_WORKER_URL,
       mailer: { sendMail: async mail => server.sentMails.push(mail) },
       logger: createLogger('info', {
         write: line => server.logLines.push(line),

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, inject, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../../../../dev/database';
 import {
   blockSkippedFiles,
@@ -14,10 +14,7 @@ import {
   uploadFile,
   waitForJob,
 } from '../../__tests__/support/imports';
-import {
-  SOURCE_PARSER_WORKER_URL,
-  TEST_PUBLIC_URL,
-} from '../../__tests__/support/testServer';
+import { TEST_PUBLIC_URL } from '../../__tests__/support/testServer';
 import {
   createSessionClient,
   createTestUser,
@@ -41,24 +38,19 @@ async function createStorage() {
 }
 
 async function startServerProcess({ database, databaseUrl, uploadDirectory }) {
-  const child = fork(
-    new URL('serverProcess.ts', import.meta.url),
-    [SOURCE_PARSER_WORKER_URL.href],
-    {
-      execArgv: ['--import', 'tsx'],
-      env: {
-        ...process.env,
-        DATABASE_URL: databaseUrl,
-        UPLOAD_DIRECTORY: uploadDirectory,
-        SMTP_URL: 'smtp://mail.quadrello.test',
-        MAIL_FROM: 'hello@quadrello.test',
-        PUBLIC_URL: TEST_PUBLIC_URL,
-        HOST: '127.0.0.1',
-        PORT: '0',
-        LOG_LEVEL: 'silent',
-      },
-    }
-  );
+  const child = fork(new URL(inject('serverProcessUrl')), {
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      UPLOAD_DIRECTORY: uploadDirectory,
+      SMTP_URL: 'smtp://mail.quadrello.test',
+      MAIL_FROM: 'hello@quadrello.test',
+      PUBLIC_URL: TEST_PUBLIC_URL,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'silent',
+    },
+  });
   const exit = once(child, 'exit');
   const kill = async () => {
     child.kill('SIGKILL');

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { buildGpx } from '../../__tests__/support/activityFiles';
 import {
@@ -19,6 +19,7 @@ import { setUpTestServer } from '../../__tests__/support/testServer';
 import { createTestUser } from '../../__tests__/support/testUser';
 import { runTransaction } from '../../db/client';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../services/durations';
+import { removeAbandonedUploads } from '../../services/imports/abandonedUploads';
 import {
   createImportJob,
   findImportJob,
@@ -26,11 +27,7 @@ import {
 import { IMPORT_ARCHIVE_TASK } from '../../services/imports/queueImport';
 import { runImport } from '../../services/imports/runImport';
 import { storeBatch } from '../../services/imports/storeBatch';
-import {
-  getJobDirectory,
-  getUploadPath,
-  removeAbandonedUploads,
-} from '../../services/imports/uploads';
+import { getJobDirectory, getUploadPath } from '../../services/imports/uploads';
 import { enqueueJob } from '../../services/jobQueue';
 import { ARCHIVE_CONCURRENCY } from '../jobRunner';
 
@@ -165,15 +162,21 @@ describe('removeAbandonedUploads', () => {
   }
 
   it('removes an old upload without a job', async () => {
-    expect(
-      await isKept({ id: randomUUID(), userId: randomUUID() }, YESTERDAY)
-    ).toBe(false);
+    const { id: userId } = await createTestUser(server);
+    expect(await isKept({ id: randomUUID(), userId }, YESTERDAY)).toBe(false);
   });
 
   it('keeps an upload that is still arriving', async () => {
-    expect(
-      await isKept({ id: randomUUID(), userId: randomUUID() }, new Date())
-    ).toBe(true);
+    const { id: userId } = await createTestUser(server);
+    expect(await isKept({ id: randomUUID(), userId }, new Date())).toBe(true);
+  });
+
+  it('removes the directory of a deleted user', async () => {
+    const userId = randomUUID();
+    await writeUpload({ id: randomUUID(), userId }, 'PK');
+    await removeAbandonedUploads(server.context);
+    const { uploadDirectory } = server.context.config;
+    expect(await readdir(uploadDirectory)).not.toContain(userId);
   });
 
   it('keeps the old upload of an active job', async () => {

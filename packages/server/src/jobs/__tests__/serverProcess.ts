@@ -4,7 +4,5 @@
 import { parseConfig } from '../../config/config';
 import { startServer } from '../../startServer';
 
-const { port } = await startServer(parseConfig(process.env), {
-  parserWorkerUrl: new URL(process.argv[2]),
-});
+const { port } = await startServer(parseConfig(process.env));
 process.send?.(port);

@@ -20,7 +20,7 @@ import {
   uploadRide,
 } from '../../__tests__/support/tracks';
 import { hashText } from '../../services/auth/tokens';
-import { getUserUploadDirectory } from '../../services/uploadDirectory';
+import { getUserUploadDirectory } from '../../services/imports/uploads';
 
 const server = setUpTestServer();
 let user;

@@ -25,6 +25,7 @@ import {
 import { POLL_OPTIONS } from '../../__tests__/support/jobs';
 import { setUpTestServer } from '../../__tests__/support/testServer';
 import { createTestUser } from '../../__tests__/support/testUser';
+import { buildTrackWithTileCount } from '../../__tests__/support/tracks';
 
 const server = setUpTestServer();
 
@@ -161,6 +162,16 @@ describe('size limits', () => {
     const job = await importFile(
       await createTestUser(server),
       'ride.gpx.gz',
+      content
+    );
+    expect(job.error).toBe('too_large');
+  });
+
+  it('fails with too_large for a track of more than 50,000 tiles', async () => {
+    const content = buildGpx({ segments: buildTrackWithTileCount(50_001) });
+    const job = await importFile(
+      await createTestUser(server),
+      'ride.gpx',
       content
     );
     expect(job.error).toBe('too_large');

@@ -231,6 +231,15 @@ describe('bad input', () => {
     expectError(await postRide('{},'.repeat(3_000_000)), 413, 'too_large');
   });
 
+  it('returns 400 for a charset in which JSON values cannot be counted', async () => {
+    const response = await user.api
+      .post('/rides')
+      .set('Content-Type', 'application/json; charset=utf-7')
+      .send('+AHsAfQ-');
+
+    expectError(response, 400, 'malformed_request');
+  });
+
   it('returns 413 for a body that inflates beyond 64 MB', async () => {
     const response = await user.api
       .post('/rides')

@@ -1,6 +1,5 @@
 // Deletes an account with all of its rows and files.
 
-import { rm } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { runTransaction } from '../../db/client';
@@ -8,10 +7,8 @@ import { signInLinks } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
 import { enqueueUserTokenRevocations } from '../connections/tokenRevocation';
 import { deleteRateLimitCounters } from '../rateLimits';
-import { getUserUploadDirectory } from '../uploadDirectory';
+import { removeUserUploads } from '../imports/uploads';
 import { lockUser } from './users';
-
-const MAX_REMOVAL_RETRY_COUNT = 3;
 
 export async function deleteAccount(
   { database, config }: AppContext,
@@ -25,10 +22,5 @@ export async function deleteAccount(
     await enqueueUserTokenRevocations(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
-  await rm(getUserUploadDirectory(config, userId), {
-    recursive: true,
-    force: true,
-    // A running import can add a file while the directory is being removed.
-    maxRetries: MAX_REMOVAL_RETRY_COUNT,
-  });
+  await removeUserUploads(config, userId);
 }

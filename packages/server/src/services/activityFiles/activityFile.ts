@@ -1,10 +1,6 @@
 // What the GPX, FIT and TCX readers return, and the errors that they throw.
 
-import {
-  MAX_RIDE_POINT_COUNT,
-  type SkipReason,
-  type TrackSegment,
-} from '@quadrello/shared';
+import type { SkipReason, TrackSegment } from '@quadrello/shared';
 import type { ActivityFormat } from './fileNames';
 
 export type TrackExclusion = Extract<
@@ -40,17 +36,5 @@ export class FileError extends Error {
     options?: ErrorOptions
   ) {
     super(message, options);
-  }
-}
-
-export class PointLimitError extends FileError {
-  constructor() {
-    super('too_large', `file has more than ${MAX_RIDE_POINT_COUNT} points`);
-  }
-}
-
-export function checkPointCount(pointCount: number): void {
-  if (pointCount > MAX_RIDE_POINT_COUNT) {
-    throw new PointLimitError();
   }
 }

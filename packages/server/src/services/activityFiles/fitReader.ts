@@ -2,8 +2,8 @@
 
 import type { TrackPoint, TrackSegment } from '@quadrello/shared';
 import type { ParsedFit } from 'fit-file-parser';
+import { checkPointCount } from '../rides/trackLimits';
 import {
-  checkPointCount,
   FileError,
   type ActivityFile,
   type FileTrack,

@@ -1,11 +1,8 @@
 // Reads the tracks (`trk`) and routes (`rte`) of GPX 1.0 and 1.1.
 
 import type { TrackPoint } from '@quadrello/shared';
-import {
-  checkPointCount,
-  type ActivityFile,
-  type TrackExclusion,
-} from './activityFile';
+import { checkPointCount } from '../rides/trackLimits';
+import type { ActivityFile, TrackExclusion } from './activityFile';
 import { classifyActivityType, classifyCreator } from './activityTypes';
 import {
   normalizeAccuracyM,

@@ -1,7 +1,8 @@
 // Reads the activities and courses of a TCX file. Each is one segment.
 
 import type { TrackPoint } from '@quadrello/shared';
-import { checkPointCount, type ActivityFile } from './activityFile';
+import { checkPointCount } from '../rides/trackLimits';
+import type { ActivityFile } from './activityFile';
 import { classifyActivityType, classifyCreator } from './activityTypes';
 import { normalizeHeartRate, parseDecimal, parseTimeMs } from './pointFields';
 import type { ElementReader, XmlAttributes } from './xmlReader';

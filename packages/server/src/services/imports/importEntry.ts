@@ -12,7 +12,7 @@ export type ImportEntry =
 const MAX_FILE_NAME_LENGTH = 255;
 
 /** Returns a name that PostgreSQL can store. It is never used as a path. */
-export function cleanFileName(name: string): string {
+export function sanitizeFileName(name: string): string {
   return Array.from(name.replaceAll('\0', ''))
     .slice(-MAX_FILE_NAME_LENGTH)
     .join('');

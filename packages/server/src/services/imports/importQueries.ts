@@ -18,7 +18,7 @@ const MAX_LISTED_SKIPPED_FILE_COUNT = 1000;
 export const IS_HIDDEN_JOB = sql`(${importJobs.isAutomatic}
   and ${importJobs.ridesAdded} = 0 and ${importJobs.routesAdded} = 0)`;
 
-export function toApiImportJob({
+export function serializeImportJob({
   isAutomatic,
   resumesAt,
   createdAt,
@@ -43,7 +43,7 @@ export async function listImportJobs(
     .where(and(eq(importJobs.userId, userId), not(IS_HIDDEN_JOB)))
     .orderBy(desc(importJobs.createdAt), importJobs.id)
     .limit(MAX_LISTED_JOB_COUNT);
-  return jobs.map(toApiImportJob);
+  return jobs.map(serializeImportJob);
 }
 
 /** Lists duplicates last, so that the length limit cuts them off first. */
@@ -62,5 +62,5 @@ export async function getImportJobDetail(
     .where(eq(skippedFiles.importJobId, jobId))
     .orderBy(eq(skippedFiles.reason, 'duplicate'), skippedFiles.id)
     .limit(MAX_LISTED_SKIPPED_FILE_COUNT);
-  return { ...toApiImportJob(job), skippedFiles: files };
+  return { ...serializeImportJob(job), skippedFiles: files };
 }

@@ -23,7 +23,7 @@ import {
   getEntryName,
   getEntrySource,
   openZip,
-  toFileError,
+  convertZipError,
   type OpenZip,
 } from './zipEntries';
 
@@ -100,7 +100,7 @@ class ArchiveScanner {
     try {
       await this.scanEntry(zip, entry, name);
     } catch (error) {
-      const fileError = toFileError(error);
+      const fileError = convertZipError(error);
       if (!fileError || fileError instanceof ArchiveLimitError) {
         throw error;
       }
@@ -175,7 +175,7 @@ export async function listArchive(
   try {
     await scanner.scanZip(archivePath);
   } catch (error) {
-    throw toFileError(error) ?? error;
+    throw convertZipError(error) ?? error;
   }
   const { entries, stravaExport } = scanner;
   return stravaExport

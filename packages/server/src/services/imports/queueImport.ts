@@ -11,7 +11,7 @@ import { importJobs, type ImportJobRow } from '../../db/schema/imports';
 import { lockUser } from '../account/users';
 import { enqueueJob } from '../jobQueue';
 import { createImportJob } from './importJobs';
-import { toApiImportJob } from './importQueries';
+import { serializeImportJob } from './importQueries';
 import { getJobDirectory, getUploadPath, removeJobDirectory } from './uploads';
 
 export const IMPORT_FILE_TASK = 'importFile';
@@ -64,7 +64,7 @@ export async function queueImport(
         createdAt: clock.now(),
       });
       await enqueueImport(transaction, job);
-      return toApiImportJob(job);
+      return serializeImportJob(job);
     });
   } catch (error) {
     await removeJobDirectory(config, identity);

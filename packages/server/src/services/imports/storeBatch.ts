@@ -1,12 +1,11 @@
 // Commits a batch of parsed entries together with its job's progress, so that
 // every entry is counted exactly once whatever interrupts the job.
 
-import type { SkippedFile } from '@quadrello/shared';
 import type { Transaction } from '../../db/client';
 import { lockUser } from '../account/users';
-import { storeRecordings } from '../rides/storeRecordings';
-import { addImportProgress, lockImportJob } from './importJobs';
+import { lockImportJob } from './importJobs';
 import type { ParsedEntry } from './parseEntries';
+import { storeImportEntries } from './storeImportEntries';
 import type { JobIdentity } from './uploads';
 
 export interface Batch {
@@ -36,25 +35,12 @@ export async function storeBatch(
     return false;
   }
 
-  const rideEntries = entries.filter(entry => 'recording' in entry);
-  const { outcomes, addedTileCount } = await storeRecordings(
-    transaction,
-    user.id,
-    rideEntries.map(entry => entry.recording)
-  );
-  const duplicateFiles = rideEntries
-    .filter((_, index) => outcomes[index] !== 'added')
-    .map(({ name }): SkippedFile => ({ fileName: name, reason: 'duplicate' }));
-  const rejectedFiles = entries
-    .filter(entry => 'reason' in entry)
-    .filter(entry => !(entry.isDeviceData && job.kind === 'zip'))
-    .map(({ name, reason }) => ({ fileName: name, reason }));
-
-  await addImportProgress(transaction, job, {
+  await storeImportEntries(transaction, job, {
+    rideEntries: entries.filter(entry => 'recording' in entry),
+    skippedEntries: entries
+      .filter(entry => 'reason' in entry)
+      .filter(entry => !(entry.isDeviceData && job.kind === 'zip')),
     processedCount: entries.length,
-    ridesAdded: rideEntries.length - duplicateFiles.length,
-    tilesAdded: addedTileCount,
-    skippedFiles: [...rejectedFiles, ...duplicateFiles],
   });
   return true;
 }

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { MAX_ARCHIVE_ENTRY_COUNT } from '@quadrello/shared';
 import { parse, type Options } from 'csv-parse';
 import { classifyActivityType } from '../activityFiles/activityTypes';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import type { ArchiveMetadata } from '../parsing/parseActivity';
 
 export const ACTIVITIES_CSV_NAME = 'activities.csv';
@@ -48,7 +48,7 @@ async function collectMetadata(
       const hasId = ACTIVITY_ID_PATTERN.test(stravaActivityId);
       metadataByFileKey.set(getFileKey(fileName), {
         stravaActivityId: hasId ? stravaActivityId : undefined,
-        title: cleanTitle(title),
+        title: sanitizeTitle(title),
         exclusion: classifyActivityType(type),
       });
     }

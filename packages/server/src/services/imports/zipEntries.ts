@@ -4,7 +4,7 @@ import { isUtf8 } from 'node:buffer';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { FileError } from '../activityFiles/activityFile';
 import type { FileSource } from '../parsing/fileContent';
-import { cleanFileName } from './importEntry';
+import { sanitizeFileName } from './importEntry';
 
 export interface OpenZip {
   path: string;
@@ -14,7 +14,7 @@ export interface OpenZip {
 const UTF8_NAME_FLAG = 0x800;
 
 /** yauzl, zlib and csv-parse report bad data with errors that have no `syscall`. */
-export function toFileError(error: unknown): FileError | null {
+export function convertZipError(error: unknown): FileError | null {
   if (error instanceof FileError) {
     return error;
   }
@@ -36,7 +36,7 @@ export async function openZip(path: string): Promise<OpenZip> {
 export function getEntryName({ fileNameRaw, extraFields }: Entry): string {
   // macOS writes UTF-8 names without setting the flag.
   const flags = isUtf8(fileNameRaw) ? UTF8_NAME_FLAG : 0;
-  return cleanFileName(
+  return sanitizeFileName(
     yauzl.getFileNameLowLevel(flags, fileNameRaw, extraFields, false)
   );
 }

@@ -64,7 +64,7 @@ function decompressBytes(
 }
 
 /** Decompresses `bytes` when they are gzip data, whatever the file's name. */
-export function unpackContent(bytes: Bytes, limits: SizeLimits): Bytes {
+export function decompressContent(bytes: Bytes, limits: SizeLimits): Bytes {
   const isGzip = GZIP_SIGNATURE.equals(
     bytes.subarray(0, GZIP_SIGNATURE.length)
   );
@@ -86,5 +86,5 @@ export function readContent(source: FileSource, limits: SizeLimits): Bytes {
   if (source.crc32 !== undefined && crc32(bytes) !== source.crc32) {
     throw new FileError('corrupt', 'CRC-32 of the ZIP entry does not match');
   }
-  return unpackContent(bytes, limits);
+  return decompressContent(bytes, limits);
 }

@@ -9,7 +9,7 @@ import {
 } from '../activityFiles/activityFile';
 import { classifyActivity } from '../activityFiles/classifyActivity';
 import { readActivityFile } from '../activityFiles/readActivityFile';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import {
   prepareRecording,
   type PreparedRecording,
@@ -54,7 +54,7 @@ export function prepareActivity(
       source: 'file',
       platform: metadata.stravaActivityId ? 'strava' : undefined,
       externalId: metadata.stravaActivityId,
-      title: cleanTitle(metadata.title || file.title),
+      title: sanitizeTitle(metadata.title || file.title),
       segments: classification.segments,
     },
     { hrUploadAllowed }

@@ -3,7 +3,6 @@
 import { isValidPosition, type Position } from '@quadrello/shared';
 import {
   FileError,
-  PointLimitError,
   type FileErrorCode,
   type FileTrack,
 } from '../activityFiles/activityFile';
@@ -12,7 +11,8 @@ import {
   prepareRoute,
   type RoutePreparation,
 } from '../plannedRoutes/prepareRoute';
-import { unpackContent, type SizeLimits } from './fileContent';
+import { TrackLimitError } from '../rides/trackLimits';
+import { decompressContent, type SizeLimits } from './fileContent';
 
 export interface RouteTask {
   bytes: Uint8Array;
@@ -41,13 +41,13 @@ export async function parseRoute({
 }: RouteTask): Promise<RouteResult> {
   try {
     const file = await readActivityFile(
-      unpackContent(Buffer.from(bytes), limits)
+      decompressContent(Buffer.from(bytes), limits)
     );
     return file.format === 'gpx'
       ? prepareRoute({ name: file.title, positions: selectLine(file.tracks) })
       : { error: 'unsupported' };
   } catch (error) {
-    if (error instanceof PointLimitError) {
+    if (error instanceof TrackLimitError) {
       return { error: 'route_too_many_points' };
     }
     if (error instanceof FileError) {

@@ -13,7 +13,7 @@ import { ApiError } from '../../errors';
 import { lockUser } from '../account/users';
 import type { FileErrorCode } from '../activityFiles/activityFile';
 import { removeActivityExtension } from '../activityFiles/fileNames';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import type { RouteErrorCode } from './prepareRoute';
 import { getRoute } from './routeQueries';
 
@@ -42,7 +42,7 @@ export async function importRoute(
     throw new ApiError(status, result.error, ERROR_MESSAGES[result.error]);
   }
   const name =
-    result.route.name || cleanTitle(removeActivityExtension(fileName));
+    result.route.name || sanitizeTitle(removeActivityExtension(fileName));
   return runTransaction(database, async transaction => {
     await lockUser(transaction, userId);
     const [{ id }] = await transaction

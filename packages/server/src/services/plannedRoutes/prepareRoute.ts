@@ -17,7 +17,7 @@ import {
   type TurnDirection,
 } from '@quadrello/shared';
 import type { RouteRow } from '../../db/schema/routes';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 
 /** A turn as a route planner gives it. */
 export interface RouteCue {
@@ -96,7 +96,7 @@ export function prepareRoute({
     cues.length > 0 ? convertCues(cues, roundedPositions) : deriveTurns(line);
   return {
     route: {
-      name: cleanTitle(name),
+      name: sanitizeTitle(name),
       lengthM,
       coordinates,
       turns,

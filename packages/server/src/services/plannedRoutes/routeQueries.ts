@@ -27,7 +27,7 @@ export function createRouteNotFoundError(routeId: string): ApiError {
   return new ApiError(404, 'not_found', `route ${routeId} does not exist`);
 }
 
-function toRouteSummary(
+function serializeRouteSummary(
   {
     tileIds,
     updatedAt,
@@ -54,7 +54,7 @@ export async function listRoutes(
     .where(eq(routes.userId, userId))
     .orderBy(desc(routes.updatedAt), routes.id);
   const claimedTiles = await getClaimedTiles(queryable, userId);
-  return rows.map(row => toRouteSummary(row, claimedTiles));
+  return rows.map(row => serializeRouteSummary(row, claimedTiles));
 }
 
 export async function getRoute(
@@ -75,7 +75,7 @@ export async function getRoute(
   }
   const { summary, coordinates, turns } = rows[0];
   return {
-    ...toRouteSummary(summary, await getClaimedTiles(queryable, userId)),
+    ...serializeRouteSummary(summary, await getClaimedTiles(queryable, userId)),
     geometry: { type: 'LineString', coordinates },
     turns,
   };

@@ -2,7 +2,7 @@
 
 import { isInteger, isSafeNumber, parse } from 'lossless-json';
 import { z } from 'zod';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import { PlatformError } from './platformError';
 
 export const externalIdSchema = z
@@ -10,7 +10,7 @@ export const externalIdSchema = z
   .transform(String);
 
 // The fallbacks keep one malformed field from rejecting a whole page or track.
-export const nameSchema = z.string().catch('').transform(cleanTitle);
+export const nameSchema = z.string().catch('').transform(sanitizeTitle);
 export const flagSchema = z.boolean().catch(false);
 export const measurementSchema = z.number().catch(NaN);
 export const startTimeSchema = z.iso

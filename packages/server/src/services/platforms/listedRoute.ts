@@ -10,7 +10,7 @@ export const listedRouteSchema = z.object({
   updated_at: z.string().nullable().catch(null),
 });
 
-export function toRouteItem(
+export function convertRoute(
   route: z.infer<typeof listedRouteSchema>
 ): ListedItem {
   return {

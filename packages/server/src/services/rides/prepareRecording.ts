@@ -13,7 +13,7 @@ import {
   type TrackSegment,
   type TrackSummary,
 } from '@quadrello/shared';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import { encodeTrack } from './trackCodec';
 import { checkTrackLimits } from './trackLimits';
 
@@ -91,7 +91,7 @@ export function prepareRecording(
     platform: input.platform ?? null,
     externalId: input.externalId ?? null,
     deviceId: input.deviceId ?? null,
-    title: cleanTitle(input.title),
+    title: sanitizeTitle(input.title),
     encodedTrack: encodeTrack(segments),
   };
 }

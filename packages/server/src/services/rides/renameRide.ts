@@ -4,7 +4,7 @@ import type { Ride } from '@quadrello/shared';
 import { runTransaction, type Database } from '../../db/client';
 import { rides } from '../../db/schema/rides';
 import { lockUser } from '../account/users';
-import { cleanTitle } from '../activityFiles/titles';
+import { sanitizeTitle } from '../titles';
 import { getRide, hasRideId } from './rideQueries';
 
 export function renameRide(
@@ -18,7 +18,7 @@ export function renameRide(
     await lockUser(transaction, userId);
     await transaction
       .update(rides)
-      .set({ customTitle: cleanTitle(title) })
+      .set({ customTitle: sanitizeTitle(title) })
       .where(hasRideId(userId, id));
     return getRide(transaction, userId, id);
   });

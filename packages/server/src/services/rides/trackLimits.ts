@@ -19,6 +19,12 @@ export class TrackLimitError extends FileError {
   }
 }
 
+export function checkPointCount(pointCount: number): void {
+  if (pointCount > MAX_RIDE_POINT_COUNT) {
+    throw new TrackLimitError(`${MAX_RIDE_POINT_COUNT} points`);
+  }
+}
+
 /** Stops at the limit, where summarizeTrack would keep every tile in memory. */
 function checkTileCount(segments: readonly TrackSegment[]): void {
   const tileIds = new Set<TileId>();
@@ -37,8 +43,6 @@ function checkTileCount(segments: readonly TrackSegment[]): void {
 
 /** `segments` must have passed filterTrack. */
 export function checkTrackLimits(segments: readonly TrackSegment[]): void {
-  if (countPoints(segments) > MAX_RIDE_POINT_COUNT) {
-    throw new TrackLimitError(`${MAX_RIDE_POINT_COUNT} points`);
-  }
+  checkPointCount(countPoints(segments));
   checkTileCount(segments);
 }

@@ -1,7 +1,6 @@
 // The sync step that downloads a batch of activities and stores them as
 // recordings, by the same rules as activity files.
 
-import type { SkippedFile } from '@quadrello/shared';
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import type { PlatformItemRow, SyncRow } from '../../db/schema/connections';
@@ -9,17 +8,15 @@ import { importJobs } from '../../db/schema/imports';
 import { lockUser } from '../account/users';
 import { classifyActivity } from '../activityFiles/classifyActivity';
 import { runAuthorizedRequest } from '../connections/accessTokens';
-import { addImportProgress } from '../imports/importJobs';
+import { storeImportEntries } from '../imports/storeImportEntries';
 import { findKnownExternalIds } from '../rides/platformRecordings';
 import {
   prepareRecording,
   type PreparedRecording,
 } from '../rides/prepareRecording';
-import { storeRecordings } from '../rides/storeRecordings';
 import {
   BATCH_SIZE,
   fetchBatch,
-  listSkippedEntries,
   markBatchProcessed,
   type BatchEntry,
   type ItemResult,
@@ -62,25 +59,14 @@ async function storeEntries(
   { importJobId, userId }: SyncRow,
   entries: BatchEntry<PreparedRecording>[]
 ): Promise<void> {
-  const rideEntries = entries.filter(entry => 'content' in entry);
-  const { outcomes, addedTileCount } = await storeRecordings(
-    transaction,
-    userId,
-    rideEntries.map(entry => entry.content)
-  );
-  const duplicates = rideEntries
-    .filter((_, index) => outcomes[index] !== 'added')
-    .map(({ name }): SkippedFile => ({ fileName: name, reason: 'duplicate' }));
-  await addImportProgress(
-    transaction,
-    { id: importJobId, userId },
-    {
-      processedCount: entries.length,
-      ridesAdded: rideEntries.length - duplicates.length,
-      tilesAdded: addedTileCount,
-      skippedFiles: [...listSkippedEntries(entries), ...duplicates],
-    }
-  );
+  const job = { id: importJobId, userId };
+  await storeImportEntries(transaction, job, {
+    rideEntries: entries
+      .filter(entry => 'content' in entry)
+      .map(({ name, content }) => ({ name, recording: content })),
+    skippedEntries: entries.filter(entry => 'reason' in entry),
+    processedCount: entries.length,
+  });
 }
 
 export async function importActivityBatch(

@@ -13,7 +13,6 @@ import { upsertPlatformRoute } from '../plannedRoutes/routeStore';
 import {
   BATCH_SIZE,
   fetchBatch,
-  listSkippedEntries,
   markBatchProcessed,
   type ItemResult,
 } from './itemBatch';
@@ -80,7 +79,9 @@ export async function importRouteBatch(input: StepInput): Promise<StepCommit> {
       {
         processedCount: 0,
         routesAdded,
-        skippedFiles: listSkippedEntries(entries),
+        skippedFiles: entries
+          .filter(entry => 'reason' in entry)
+          .map(({ name, reason }) => ({ fileName: name, reason })),
       }
     );
     const pendingCount = await countPendingItems(transaction, key);

@@ -1,6 +1,6 @@
 // Downloads a batch of pending activities or routes, and records its outcome.
 
-import type { SkippedFile, SkipReason } from '@quadrello/shared';
+import type { SkipReason } from '@quadrello/shared';
 import type { Transaction } from '../../db/client';
 import type { PlatformItemRow } from '../../db/schema/connections';
 import { isPlatformError } from '../platforms/platformError';
@@ -21,7 +21,7 @@ export type BatchEntry<Content> = ItemResult<Content> &
   Pick<PlatformItemRow, 'externalId' | 'name'>;
 
 /** Rethrows an error that concerns more than the one item. */
-function toSkipResult(error: unknown): ItemResult<never> {
+function convertItemError(error: unknown): ItemResult<never> {
   if (error instanceof TrackLimitError) {
     return { reason: 'too_large' };
   }
@@ -50,7 +50,7 @@ export async function fetchBatch<Content>(
       break;
     }
     try {
-      const result = await fetchItem(item).catch(toSkipResult);
+      const result = await fetchItem(item).catch(convertItemError);
       entries.push({ ...result, externalId: item.externalId, name: item.name });
     } catch (error) {
       if (entries.length > 0) {
@@ -63,14 +63,6 @@ export async function fetchBatch<Content>(
     }
   }
   return entries;
-}
-
-export function listSkippedEntries(
-  entries: BatchEntry<unknown>[]
-): SkippedFile[] {
-  return entries
-    .filter(entry => 'reason' in entry)
-    .map(({ name, reason }) => ({ fileName: name, reason }));
 }
 
 export async function markBatchProcessed(

@@ -11,7 +11,7 @@ import {
   type ConnectionKey,
 } from '../connections/connectionStore';
 import { addMilliseconds, MS_PER_MINUTE } from '../durations';
-import { toApiImportJob } from '../imports/importQueries';
+import { serializeImportJob } from '../imports/importQueries';
 import { listAvailablePlatforms } from '../platforms/providers';
 import { startSync } from './syncLifecycle';
 
@@ -67,7 +67,7 @@ export function requestSync(
       trigger === 'automatic'
         ? await findRecentJob(transaction, key, now)
         : undefined;
-    return toApiImportJob(
+    return serializeImportJob(
       recentJob ?? (await startSync(transaction, connection, trigger, now))
     );
   });

@@ -44,7 +44,7 @@ export async function handleStepSuccess(
   }
 }
 
-async function retryOrFail(
+async function retryOrFailSync(
   { context, transaction, sync }: LockedSync,
   error: unknown
 ): Promise<void> {
@@ -84,6 +84,6 @@ export async function handleStepFailure(
     const markEnded = oauth.refreshTokens ? markExpired : markRevoked;
     await markEnded(transaction, connection, context.clock.now());
   } else {
-    await retryOrFail(lockedSync, error);
+    await retryOrFailSync(lockedSync, error);
   }
 }

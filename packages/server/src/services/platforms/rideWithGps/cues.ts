@@ -12,7 +12,7 @@ function findTurnDirection(cueType: string): TurnDirection | undefined {
 }
 
 /** Omits course points that are not turns, such as `Water` and `Summit`. */
-export function toRouteCues(
+export function convertCoursePoints(
   coursePoints: z.infer<typeof coursePointSchema>[]
 ): RouteCue[] {
   return coursePoints.flatMap(({ i: positionIndex, t: cueType, n: text }) => {

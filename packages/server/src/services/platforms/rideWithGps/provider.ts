@@ -12,9 +12,9 @@ import {
 import { prepareRoute } from '../../plannedRoutes/prepareRoute';
 import { fetchResource } from '../http';
 import { parseJson } from '../json';
-import { toRouteItem } from '../listedRoute';
+import { convertRoute } from '../listedRoute';
 import type { ListedItem, PlatformAccess, PlatformProvider } from '../provider';
-import { toRouteCues } from './cues';
+import { convertCoursePoints } from './cues';
 import { createRideWithGpsOAuth } from './oauth';
 import {
   routePageSchema,
@@ -44,7 +44,7 @@ function getSkipReason(trip: TripSummary): SkipReason | null {
   return classifyActivityType(variant) ?? classifyActivityType(family);
 }
 
-function toActivityItem(trip: TripSummary): ListedItem {
+function convertActivity(trip: TripSummary): ListedItem {
   return {
     externalId: trip.id,
     name: trip.name,
@@ -75,7 +75,7 @@ export function createRideWithGpsProvider(
       );
       const { trips, meta } = parseJson(body, tripPageSchema);
       return {
-        items: trips.map(toActivityItem),
+        items: trips.map(convertActivity),
         isLastPage: !meta.pagination.next_page_url,
       };
     },
@@ -87,7 +87,7 @@ export function createRideWithGpsProvider(
       );
       const { routes, meta } = parseJson(body, routePageSchema);
       return {
-        items: routes.filter(route => !route.archived).map(toRouteItem),
+        items: routes.filter(route => !route.archived).map(convertRoute),
         isLastPage: !meta.pagination.next_page_url,
       };
     },
@@ -110,7 +110,7 @@ export function createRideWithGpsProvider(
       return prepareRoute({
         name,
         positions: trackPoints.map(point => ({ lat: point.y, lon: point.x })),
-        cues: toRouteCues(route.course_points ?? []),
+        cues: convertCoursePoints(route.course_points ?? []),
       });
     },
   };

@@ -44,7 +44,7 @@ async function requestTokens(
   return response.body;
 }
 
-function toTokens(body: z.infer<typeof tokensSchema>): PlatformTokens {
+function convertTokens(body: z.infer<typeof tokensSchema>): PlatformTokens {
   return {
     accessToken: body.access_token,
     renewal: {
@@ -79,7 +79,7 @@ export function createStravaOAuth(config: StravaConfig): PlatformOAuth {
       const grant = parseJson(body, grantSchema);
       return {
         accountId: grant.athlete.id,
-        tokens: toTokens(grant),
+        tokens: convertTokens(grant),
         scope: grant.scope,
       };
     },
@@ -89,7 +89,7 @@ export function createStravaOAuth(config: StravaConfig): PlatformOAuth {
         grant_type: 'refresh_token',
         refresh_token: refreshToken,
       });
-      return toTokens(parseJson(body, tokensSchema));
+      return convertTokens(parseJson(body, tokensSchema));
     },
 
     async revokeTokens({ accessToken, renewal }) {

@@ -11,7 +11,7 @@ import {
 import { classifyActivityType } from '../../activityFiles/activityTypes';
 import { fetchResource } from '../http';
 import { parseJson } from '../json';
-import { listedRouteSchema, toRouteItem } from '../listedRoute';
+import { listedRouteSchema, convertRoute } from '../listedRoute';
 import { isPlatformError } from '../platformError';
 import type { ListedItem, PlatformAccess, PlatformProvider } from '../provider';
 import { createStravaOAuth } from './oauth';
@@ -44,7 +44,7 @@ function getSkipReason(activity: StravaActivity): SkipReason | null {
     : classifyActivityType(activity.sport_type);
 }
 
-function toActivityItem(activity: StravaActivity): ListedItem {
+function convertActivity(activity: StravaActivity): ListedItem {
   return {
     externalId: activity.id,
     name: activity.name,
@@ -74,7 +74,9 @@ export function createStravaProvider(
         access,
         `/athlete/activities?page=${pageNumber}&per_page=${PAGE_SIZE}`
       );
-      const items = parseJson(body, activitySchema.array()).map(toActivityItem);
+      const items = parseJson(body, activitySchema.array()).map(
+        convertActivity
+      );
       return { items, isLastPage: items.length === 0 };
     },
 
@@ -83,7 +85,9 @@ export function createStravaProvider(
         access,
         `/athletes/${access.accountId}/routes?page=${pageNumber}&per_page=${PAGE_SIZE}`
       );
-      const items = parseJson(body, listedRouteSchema.array()).map(toRouteItem);
+      const items = parseJson(body, listedRouteSchema.array()).map(
+        convertRoute
+      );
       return { items, isLastPage: items.length === 0 };
     },
 
@@ -116,7 +120,7 @@ export function createStravaProvider(
         const body = await getResource(access, `/activities/${externalId}`);
         const activity = parseJson(body, ownedActivitySchema);
         const isOwner = activity.athlete.id === access.accountId;
-        return isOwner ? toActivityItem(activity) : null;
+        return isOwner ? convertActivity(activity) : null;
       } catch (error) {
         if (isPlatformError(error, 'not_found')) {
           return null;

@@ -6,7 +6,7 @@ const WHITESPACE_OR_CONTROL_PATTERN = /[\s\p{Control}]+/gu;
 const LONE_SURROGATE_PATTERN = /\p{Surrogate}/gu;
 
 /** Returns one line of at most MAX_TITLE_LENGTH, never cut inside a character. */
-export function cleanTitle(text: string): string {
+export function sanitizeTitle(text: string): string {
   return text
     .replace(WHITESPACE_OR_CONTROL_PATTERN, ' ')
     .trimStart()

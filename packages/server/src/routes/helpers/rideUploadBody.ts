@@ -11,7 +11,7 @@ import {
 } from '@quadrello/shared';
 import express from 'express';
 import { z } from 'zod';
-import { ApiError } from '../errors';
+import { ApiError } from '../../errors';
 
 // A point needs a brace, five commas and at most one bracket.
 const MAX_DELIMITER_COUNT = 8 * MAX_RIDE_POINT_COUNT;
@@ -25,6 +25,13 @@ function createPointLimitError(): ApiError {
     'too_large',
     `segments must contain at most ${MAX_RIDE_POINT_COUNT} points`
   );
+}
+
+/** Express also decodes UTF-7, in which checkDelimiterCount finds nothing. */
+function checkCharset(charset: string): void {
+  if (charset !== 'utf-8') {
+    throw new ApiError(400, 'malformed_request', 'charset must be utf-8');
+  }
 }
 
 /** JSON.parse would turn 64 MB of empty objects into gigabytes. */
@@ -44,7 +51,10 @@ function checkDelimiterCount(body: Buffer): void {
 
 export const readRideJson = express.json({
   limit: MAX_RIDE_JSON_BYTES,
-  verify: (_request, _response, body) => checkDelimiterCount(body),
+  verify: (_request, _response, body, charset) => {
+    checkCharset(charset);
+    checkDelimiterCount(body);
+  },
 });
 
 function parseSegmentItem<Item>(

@@ -2,7 +2,7 @@
 
 import { idSchema, timeZoneQuerySchema } from '@quadrello/shared';
 import type { Request } from 'express';
-import { ApiError } from '../errors';
+import { ApiError } from '../../errors';
 
 /** An id of the wrong form names no record, so it is a 404 like any unknown id. */
 export function parseIdParameter(parameter: unknown): string {

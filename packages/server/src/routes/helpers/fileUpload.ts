@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import { BYTES_PER_MB } from '@quadrello/shared';
 import type { Request, Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
-import { ApiError } from '../errors';
-import { cleanFileName } from '../services/imports/importEntry';
+import { ApiError } from '../../errors';
+import { sanitizeFileName } from '../../services/imports/importEntry';
 
 // Room for the boundaries, the part headers and a few small fields.
 const MULTIPART_OVERHEAD_BYTES = 2 ** 16;
@@ -87,7 +87,7 @@ export async function receiveFileToDisk(
       callback(null, path.basename(filePath)),
   });
   const file = await receiveFile(request, response, storage, maxBytes);
-  return cleanFileName(file.originalname);
+  return sanitizeFileName(file.originalname);
 }
 
 export async function receiveFileInMemory(
@@ -101,5 +101,8 @@ export async function receiveFileInMemory(
     multer.memoryStorage(),
     maxBytes
   );
-  return { fileName: cleanFileName(file.originalname), content: file.buffer };
+  return {
+    fileName: sanitizeFileName(file.originalname),
+    content: file.buffer,
+  };
 }
