@@ -7,6 +7,7 @@ import {
   MAX_DECOMPRESSED_FIT_BYTES,
   MAX_DECOMPRESSED_XML_BYTES,
 } from '@quadrello/shared';
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import type * as parserWorker from '../../parserWorker';
@@ -37,7 +38,7 @@ const ORDINARY_FILE_OPTIONS: ThreadPoolOptions = {
 
 const LARGE_FILE_OPTIONS: ThreadPoolOptions = {
   threadCount: 1,
-  heapLimitMb: 384,
+  heapLimitMb: 448,
   idleTimeoutMs: 1000,
   limits: {
     fitBytes: MAX_DECOMPRESSED_FIT_BYTES,
@@ -46,7 +47,7 @@ const LARGE_FILE_OPTIONS: ThreadPoolOptions = {
 };
 
 // Node's default would add 48 MB to every thread.
-const YOUNG_GENERATION_MB = 12;
+const YOUNG_GENERATION_MB = 24;
 
 function isOutOfMemory(error: unknown): boolean {
   return (
@@ -75,6 +76,9 @@ function createThreadPool(
   threads.on('error', error =>
     logger.error({ err: error }, 'parser thread failed')
   );
+  // Tasks wait here, because with `minThreads: 0` piscina does not replace a
+  // dead thread for the tasks in its own queue.
+  const limitConcurrency = pLimit(threadCount);
 
   async function runTask<Result>(
     name: keyof typeof parserWorker,
@@ -82,7 +86,9 @@ function createThreadPool(
     outOfMemoryResult: Result
   ): Promise<Result> {
     try {
-      return await threads.run({ ...task, limits }, { name });
+      return await limitConcurrency(() =>
+        threads.run({ ...task, limits }, { name })
+      );
     } catch (error) {
       if (isOutOfMemory(error)) {
         return outOfMemoryResult;
