@@ -16,6 +16,14 @@ import { createLogger } from '../../logger';
 import type { Mail } from '../../services/mail/mailer';
 import { startServer, type ContextOverrides } from '../../startServer';
 
+declare module 'vitest' {
+  /** The bundles that globalSetup.ts builds. */
+  interface ProvidedContext {
+    parserWorkerUrl?: string;
+    serverProcessUrl?: string;
+  }
+}
+
 interface TestServerOptions {
   getEnvironment?: () => Environment | Promise<Environment>;
   getOverrides?: () => ContextOverrides | Promise<ContextOverrides>;
