@@ -64,7 +64,6 @@ function createThreadPool(
   { threadCount, heapLimitMb, idleTimeoutMs, limits }: ThreadPoolOptions
 ): ParserPool {
   const threads = new Piscina({
-    filename: workerUrl.href,
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: idleTimeoutMs,
@@ -85,9 +84,11 @@ function createThreadPool(
     task: object,
     outOfMemoryResult: Result
   ): Promise<Result> {
+    // With `filename` given per task, a module that fails to load rejects it.
+    const options = { filename: workerUrl.href, name };
     try {
       return await limitConcurrency(() =>
-        threads.run({ ...task, limits }, { name })
+        threads.run({ ...task, limits }, options)
       );
     } catch (error) {
       if (isOutOfMemory(error)) {

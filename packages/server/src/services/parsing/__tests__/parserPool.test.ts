@@ -1,21 +1,32 @@
-// Tests of the parser pool when its threads die.
+// Tests that no task waits for ever when the parser threads fail.
 
 import { availableParallelism } from 'node:os';
 import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../../logger';
 import { createParserPool } from '../parserPool';
 
-const EXITING_WORKER_URL = new URL(
-  'data:text/javascript,export const parseRoute = () => process.exit(1)'
-);
-
-it('settles waiting tasks after every thread has died', async () => {
-  const pool = createParserPool(EXITING_WORKER_URL, createLogger('silent'));
+function createTestPool(workerFileName) {
+  const pool = createParserPool(
+    new URL(workerFileName, import.meta.url),
+    createLogger('silent')
+  );
   onTestFinished(() => pool.close());
+  return pool;
+}
+
+it('runs a waiting task after every thread has died', async () => {
+  const pool = createTestPool('exitingWorker.js');
   const results = await Promise.allSettled(
     Array.from({ length: availableParallelism() + 1 }, () =>
       pool.parseRoute(new Uint8Array())
     )
   );
   expect(results.at(-1).reason.message).toMatch('worker exited');
+});
+
+it('rejects a task when the worker module is missing', async () => {
+  const pool = createTestPool('missingWorker.js');
+  await expect(pool.parseRoute(new Uint8Array())).rejects.toThrow(
+    'missingWorker.js'
+  );
 });
