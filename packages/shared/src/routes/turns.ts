@@ -36,8 +36,6 @@ interface Corner {
 }
 
 const NOISE_TOLERANCE_M = 12;
-// Douglas-Peucker is quadratic and recursive on a zigzag, so its input is bounded.
-const MAX_SIMPLIFIED_POINT_COUNT = 2000;
 
 const SHORT_BASELINE_M = 15;
 const ANGLE_BASELINE_M = 30;
@@ -66,16 +64,7 @@ function getAngleDeg(
 
 /** Returns the inner vertices that deviate from a straight line by more than noise. */
 function findSignificantVertices(line: RouteLine): RoutePoint[] {
-  const vertices: RoutePoint[] = [];
-  for (
-    let index = 0;
-    index < line.length - 1;
-    index += MAX_SIMPLIFIED_POINT_COUNT
-  ) {
-    const part = line.slice(index, index + MAX_SIMPLIFIED_POINT_COUNT + 1);
-    vertices.push(...simplifyLine(part, NOISE_TOLERANCE_M).slice(1));
-  }
-  return vertices.slice(0, -1);
+  return simplifyLine(line, NOISE_TOLERANCE_M).slice(1, -1);
 }
 
 function selectSharperCorner(first: Corner, second: Corner): Corner {
