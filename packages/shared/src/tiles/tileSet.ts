@@ -17,6 +17,17 @@ export class TileSet implements Iterable<TileId> {
     );
   }
 
+  static areEqual(
+    { sortedIds: first }: TileSet,
+    { sortedIds: second }: TileSet
+  ): boolean {
+    return (
+      first === second ||
+      (first.length === second.length &&
+        first.every((tileId, index) => tileId === second[index]))
+    );
+  }
+
   get size(): number {
     return this.sortedIds.length;
   }

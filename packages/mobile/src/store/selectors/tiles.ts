@@ -11,6 +11,7 @@ import {
   type TileId,
   type TileVisit,
 } from '@quadrello/shared';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
@@ -72,14 +73,22 @@ export const selectRideNewTileIds = createAppSelector(
   KEEP_EQUAL_RESULT
 );
 
+/** Keeps its identity while a ride's tiles pass through Save and upload. */
 export const selectClaimedTiles = createAppSelector(
   [selectSavedTiles, selectRideNewTileIds],
-  (tiles, rideTileIds) => tiles.union(rideTileIds)
+  (tiles, rideTileIds) => tiles.union(rideTileIds),
+  { memoizeOptions: { resultEqualityCheck: TileSet.areEqual } }
+);
+
+/** Lets a tile alert and the state that follows it share one computation. */
+export const findMemoizedSquare = lruMemoize(
+  findLargestSquare,
+  TileSet.areEqual
 );
 
 export const selectSquare = createAppSelector(
   [selectClaimedTiles],
-  findLargestSquare
+  findMemoizedSquare
 );
 
 const selectSquareBeforeRide = createAppSelector(

@@ -1,8 +1,9 @@
 // Gets the rider's attention: for a new tile or a warning during a ride.
 
-import { findLargestSquare, type TileId } from '@quadrello/shared';
+import type { TileId } from '@quadrello/shared';
 import { formatSquare } from '../../helpers/numberFormats';
 import {
+  findMemoizedSquare,
   getGrownSquare,
   selectClaimedTiles,
   selectRideNewTileIds,
@@ -30,7 +31,9 @@ function getGrownSquareSize(
   state: RootState,
   newTileIds: TileId[]
 ): number | null {
-  const square = findLargestSquare(selectClaimedTiles(state).union(newTileIds));
+  const square = findMemoizedSquare(
+    selectClaimedTiles(state).union(newTileIds)
+  );
   return getGrownSquare(selectSquare(state), square)?.size ?? null;
 }
 

@@ -31,3 +31,13 @@ it('keeps its identity in a union that adds nothing', () => {
 it('removes the given ids in a difference', () => {
   expect([...TileSet.from([1, 2, 3]).difference([2, 9])]).toEqual([1, 3]);
 });
+
+it.each([
+  [[1, 2], [2, 1], true],
+  [[1, 2], [1, 3], false],
+  [[1], [1, 2], false],
+])('compares %j and %j as equal: %s', (first, second, expected) => {
+  expect(TileSet.areEqual(TileSet.from(first), TileSet.from(second))).toBe(
+    expected
+  );
+});
