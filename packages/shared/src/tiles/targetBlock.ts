@@ -1,7 +1,14 @@
 // The block of a given size with the fewest unclaimed tiles: the next square
 // and the goal block. A branch-and-bound search skips sparse regions.
 
-import { getTileId, getTileX, getTileY, GRID_SIZE, type TileId } from './grid';
+import {
+  getTileCoordinates,
+  getTileId,
+  getTileX,
+  getTileY,
+  GRID_SIZE,
+  type TileId,
+} from './grid';
 import {
   countOverlappingTiles,
   countTilesByBlock,
@@ -28,35 +35,55 @@ interface SearchRegion extends TileBlock {
 // Keeps the number of regions low when the block is small.
 const MIN_REGION_SIZE = 8;
 
+/** Counts, by origin of each region, the tiles that its blocks can reach. */
+function countReachableTiles(
+  tileCounts: Map<TileId, number>,
+  regionSize: number,
+  blockSize: number
+): Map<TileId, number> {
+  const reach = regionSize + blockSize - 2;
+  const reachableCounts = new Map<TileId, number>();
+  tileCounts.forEach((tileCount, tileId) => {
+    const lastX = getTileX(tileId);
+    const lastY = getTileY(tileId);
+    const minX = Math.max(0, lastX - reach);
+    const minY = Math.max(0, lastY - reach);
+    for (let y = lastY; y >= minY; y -= regionSize) {
+      for (let x = lastX; x >= minX; x -= regionSize) {
+        const originId = getTileId(x, y);
+        const previousCount = reachableCounts.get(originId) ?? 0;
+        reachableCounts.set(originId, previousCount + tileCount);
+      }
+    }
+  });
+  return reachableCounts;
+}
+
 /** Returns the regions that can contain a claimed tile, densest first. */
 function getSearchRegions(
   claimedTiles: TileSet,
   blockSize: number
 ): SearchRegion[] {
-  const size = Math.max(blockSize, MIN_REGION_SIZE);
+  const halfSize = Math.floor(blockSize / 2);
+  const isLargeBlock = halfSize >= MIN_REGION_SIZE;
+  const size = isLargeBlock ? halfSize : Math.max(blockSize, MIN_REGION_SIZE);
   const tileCounts = countTilesByBlock(claimedTiles, size);
-
-  // A block extends at most into the regions east and south of its own.
-  const regions = new Map<TileId, SearchRegion>();
-  tileCounts.forEach((tileCount, originId) => {
-    for (const y of [getTileY(originId) - size, getTileY(originId)]) {
-      for (const x of [getTileX(originId) - size, getTileX(originId)]) {
-        if (x >= 0 && y >= 0) {
-          const region = regions.get(getTileId(x, y)) ?? {
-            x,
-            y,
-            size,
-            maxClaimedCount: 0,
-          };
-          region.maxClaimedCount += tileCount;
-          regions.set(getTileId(x, y), region);
-        }
-      }
+  const regions = Array.from(
+    countReachableTiles(tileCounts, size, blockSize),
+    ([originId, reachableCount]): SearchRegion => {
+      const [x, y] = getTileCoordinates(originId);
+      // A large block covers the whole region to the south-east of its own.
+      const minMissingCount = isLargeBlock
+        ? size ** 2 - (tileCounts.get(getTileId(x + size, y + size)) ?? 0)
+        : 0;
+      const maxClaimedCount = Math.min(
+        reachableCount,
+        blockSize ** 2 - minMissingCount
+      );
+      return { x, y, size, maxClaimedCount };
     }
-  });
-  return [...regions.values()].sort(
-    (a, b) => b.maxClaimedCount - a.maxClaimedCount
   );
+  return regions.sort((a, b) => b.maxClaimedCount - a.maxClaimedCount);
 }
 
 function isBetterCandidate(candidate: Candidate, best: Candidate): boolean {
@@ -91,24 +118,35 @@ function searchRegion(
     }
   };
 
-  for (let y = region.y; y < region.y + size - 1; y++) {
-    addRow(y, 1);
-  }
   let best = initialBest;
-  for (let y = region.y; y <= lastY; y++) {
-    addRow(y + size - 1, 1);
+  let maxCountInRow = Infinity;
+  const searchRow = (y: number): void => {
     let claimedCount = 0;
     for (let column = 0; column < size - 1; column++) {
       claimedCount += columnCounts[column];
     }
+    maxCountInRow = 0;
     for (let x = region.x; x <= lastX; x++) {
       claimedCount += columnCounts[x - region.x + size - 1];
+      maxCountInRow = Math.max(maxCountInRow, claimedCount);
       if (claimedCount >= best.claimedCount) {
         const overlapCount = countOverlappingTiles({ x, y, size }, square);
         const candidate = { x, y, size, claimedCount, overlapCount };
         best = isBetterCandidate(candidate, best) ? candidate : best;
       }
       claimedCount -= columnCounts[x - region.x];
+    }
+  };
+
+  for (let y = region.y; y < region.y + size - 1; y++) {
+    addRow(y, 1);
+  }
+  for (let y = region.y; y <= lastY; y++) {
+    addRow(y + size - 1, 1);
+    // A step to the south gains at most one row of tiles.
+    maxCountInRow += size;
+    if (maxCountInRow >= best.claimedCount) {
+      searchRow(y);
     }
     addRow(y, -1);
   }
