@@ -15,10 +15,14 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createConnectionPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount: number
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: MAX_CONNECTION_COUNT,
+    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
@@ -30,6 +34,11 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // pool reports idle connections; one that is in use reports for itself.
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = createConnectionPool(databaseUrl, logger, MAX_CONNECTION_COUNT);
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 

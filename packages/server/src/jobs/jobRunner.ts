@@ -1,7 +1,9 @@
 // Runs the background jobs of one server process, and keeps its heartbeat.
 
 import { setTimeout } from 'node:timers/promises';
+import type pg from 'pg';
 import type { AppContext } from '../context';
+import { createConnectionPool } from '../db/client';
 import { recordHeartbeat, unlockAbandonedJobs } from './crashRecovery';
 import { createRunnerOptions, QueueRunner } from './queueRunner';
 import { createArchiveTaskList, createTaskList, CRONTAB } from './taskLists';
@@ -16,14 +18,14 @@ const HEARTBEAT_TIMEOUT_S = 20;
 
 const TASK_CONCURRENCY = 4;
 export const ARCHIVE_CONCURRENCY = 2;
-// One listens for new jobs. The tasks themselves use AppContext.database.
-const CONNECTIONS_PER_RUNNER = 2;
+// Each runner listens for new jobs on one. Tasks use AppContext.database.
+const QUEUE_CONNECTION_COUNT = 4;
 
-function createQueueRunners(context: AppContext): QueueRunner[] {
-  const options = {
-    ...createRunnerOptions(context),
-    maxPoolSize: CONNECTIONS_PER_RUNNER,
-  };
+function createQueueRunners(
+  context: AppContext,
+  pgPool: pg.Pool
+): QueueRunner[] {
+  const options = { ...createRunnerOptions(context), pgPool };
   return [
     new QueueRunner({
       ...options,
@@ -41,8 +43,15 @@ function createQueueRunners(context: AppContext): QueueRunner[] {
 }
 
 export async function startJobRunner(context: AppContext): Promise<JobRunner> {
-  const { database, logger } = context;
-  const runners = createQueueRunners(context);
+  const { config, database, logger } = context;
+  // A runner removes the error listeners of its own pool before that has closed,
+  // so a connection lost at that time would end the process.
+  const pgPool = createConnectionPool(
+    config.databaseUrl,
+    logger,
+    QUEUE_CONNECTION_COUNT
+  );
+  const runners = createQueueRunners(context, pgPool);
   const stopController = new AbortController();
   const { signal } = stopController;
 
@@ -74,6 +83,7 @@ export async function startJobRunner(context: AppContext): Promise<JobRunner> {
       stopController.abort();
       await maintenance;
       await Promise.all(runners.map(runner => runner.stop()));
+      await pgPool.end();
     },
   };
 }

@@ -25,7 +25,6 @@ function createQueueLogger({ logger }: AppContext): Logger {
 
 export function createRunnerOptions(context: AppContext): RunnerOptions {
   return {
-    connectionString: context.config.databaseUrl,
     logger: createQueueLogger(context),
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
