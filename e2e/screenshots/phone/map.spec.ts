@@ -5,10 +5,10 @@ import { failCall, stallCall } from '../../phone/support/responses';
 import { test } from './fixtures';
 
 test.describe('in Chicago, where the preview has streets', () => {
-  test.use({ locale: 'en-US', timezoneId: 'America/Chicago' });
+  test.use({ timezoneId: 'America/Chicago' });
 
   test('map of a new rider', async ({ phone, app, rider, captureScreen }) => {
-    await phone.openSignedIn(rider);
+    await phone.openSignedIn(rider, { languageTag: 'en-US' });
     await captureScreen('map/first-launch', 'Claim your first tile');
     await app.tapButtons(/Claim your first tile/);
     await captureScreen('progress/no-tiles', 'Your square starts');
@@ -22,7 +22,7 @@ test.describe('in Chicago, where the preview has streets', () => {
     captureScreen,
   }) => {
     await failCall(page, 'GET /tiles', 503, 'unavailable');
-    await phone.openSignedIn(rider);
+    await phone.openSignedIn(rider, { languageTag: 'en-US' });
     await captureScreen('map/error', 'isn’t available');
     await stallCall(page, 'GET /tiles');
     await app.tapButtons('Try again');

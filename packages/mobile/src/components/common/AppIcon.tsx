@@ -10,6 +10,7 @@ interface AppIconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: keyof typeof ICON_SIZES;
+  /** Turns the icon into a filled pointer in this direction. */
   rotationDeg?: number;
 }
 
@@ -17,12 +18,19 @@ export default function AppIcon({
   icon: Icon,
   color = 'textPrimary',
   size = 'm',
-  rotationDeg = 0,
+  rotationDeg,
 }: AppIconProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={{ transform: [{ rotate: `${rotationDeg}deg` }] }}>
-      <Icon color={colors[color]} size={ICON_SIZES[size]} />
+    <View
+      aria-hidden
+      style={{ transform: [{ rotate: `${rotationDeg ?? 0}deg` }] }}
+    >
+      <Icon
+        color={colors[color]}
+        fill={rotationDeg === undefined ? 'none' : colors[color]}
+        size={ICON_SIZES[size]}
+      />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/theme';
+import Divider from '../common/Divider';
 import MapSheetBackground from './MapSheetBackground';
 
 const MAX_HEIGHT_RATIO = 0.58;
@@ -27,12 +28,13 @@ export default function MapSheet({
   footer,
   onHeightChange,
 }: MapSheetProps): ReactNode {
-  const paddingBottom =
-    Math.max(useSafeAreaInsets().bottom, SPACING.m) + SPACING.xs;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.m);
   const maxHeight = Math.floor(useWindowDimensions().height * MAX_HEIGHT_RATIO);
   const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const isScrollable = contentHeight >= maxHeight;
 
   useEffect(() => {
     if (contentHeight > 0) {
@@ -69,12 +71,17 @@ export default function MapSheet({
           }
         >
           <ScrollView
-            scrollEnabled={contentHeight >= maxHeight}
+            scrollEnabled={isScrollable}
             contentContainerStyle={styles.section}
           >
             {children}
           </ScrollView>
-          {footer !== undefined && <View style={styles.section}>{footer}</View>}
+          {footer !== undefined && (
+            <>
+              {isScrollable && <Divider />}
+              <View style={styles.section}>{footer}</View>
+            </>
+          )}
         </View>
       </BottomSheetView>
     </BottomSheet>
@@ -83,9 +90,12 @@ export default function MapSheet({
 
 const styles = StyleSheet.create({
   sheet: {
-    gap: SPACING.m,
     minHeight: COLLAPSED_HEIGHT + SPACING.l,
-    paddingTop: SPACING.l + SPACING.xs,
+    paddingTop: SPACING.l,
   },
-  section: { gap: SPACING.m, paddingHorizontal: SPACING.l },
+  section: {
+    gap: SPACING.m,
+    paddingVertical: SPACING.m / 2,
+    paddingHorizontal: SPACING.l,
+  },
 });

@@ -91,8 +91,9 @@ function buildTileLayers(
       paintLine(colors.accent, 0.7, (isDark ? 0.5 : 0.3) * gridOpacity),
     ]),
     createLayer('newTiles', geometries.newTiles, [
-      paintFill(colors.highlightSurface, 0.25),
-      paintFill(colors.highlight, isDark ? 0.2 : 0.36),
+      // Mutes the claimed fill below, which would turn the orange brown.
+      paintFill(colors.highlightSurface, 0.48),
+      paintFill(colors.highlight, isDark ? 0.17 : 0.34),
       paintLine(colors.highlight, 2),
     ]),
     createLayer('latestTile', geometries.latestTile, [

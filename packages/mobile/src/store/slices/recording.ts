@@ -61,9 +61,11 @@ export const recordingSlice = createSlice({
       state.ride = action.payload;
     },
     rideStateChanged(
-      { ride },
+      state,
       action: PayloadAction<{ state: ActiveRideState; timeMs: number }>
     ) {
+      const { ride } = state;
+      state.tileAlert = null;
       if (ride) {
         ride.state = action.payload.state;
         ride.stateChangedAtMs = action.payload.timeMs;
