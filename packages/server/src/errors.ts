@@ -1,6 +1,7 @@
 // The error that services and routes throw to produce an error response.
 
 import type { ApiErrorCode } from '@quadrello/shared';
+import type { ZodError } from 'zod';
 
 /** `message` is sent and logged, so it must not contain personal data. */
 export class ApiError extends Error {
@@ -11,6 +12,14 @@ export class ApiError extends Error {
     options?: ErrorOptions
   ) {
     super(message, options);
+  }
+}
+
+/** Names the first invalid field. `parentPath` leads to the validated value. */
+export class ValidationError extends ApiError {
+  constructor({ issues: [issue] }: ZodError, parentPath: PropertyKey[] = []) {
+    const fieldName = [...parentPath, ...issue.path].join('.') || 'body';
+    super(422, 'invalid_request', `${fieldName}: ${issue.message}`);
   }
 }
 

@@ -5,8 +5,12 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isDatabaseUnavailable, isUserForeignKeyViolation } from '../db/errors';
-import { AccountDeletedError, ApiError, RateLimitError } from '../errors';
-import { TrackLimitError } from '../services/rides/trackLimits';
+import {
+  AccountDeletedError,
+  ApiError,
+  RateLimitError,
+  ValidationError,
+} from '../errors';
 
 /** What Express and its body parser throw for a request they cannot read. */
 const unreadableRequestSchema = z.object({
@@ -19,12 +23,7 @@ function convertError(error: unknown): ApiError {
     return error;
   }
   if (error instanceof z.ZodError) {
-    const [{ path, message }] = error.issues;
-    const fieldName = path.join('.') || 'body';
-    return new ApiError(422, 'invalid_request', `${fieldName}: ${message}`);
-  }
-  if (error instanceof TrackLimitError) {
-    return new ApiError(413, 'too_large', error.message);
+    return new ValidationError(error);
   }
   if (isUserForeignKeyViolation(error)) {
     return new AccountDeletedError();

@@ -1,6 +1,10 @@
 // /rides: upload, history, detail, renaming and deletion.
 
-import { rideListQuerySchema, rideUpdateSchema } from '@quadrello/shared';
+import {
+  MAX_RIDE_JSON_BYTES,
+  rideListQuerySchema,
+  rideUpdateSchema,
+} from '@quadrello/shared';
 import express, { Router } from 'express';
 import type { AppContext } from '../context';
 import { getSessionUser } from '../middleware/authenticate';
@@ -11,17 +15,22 @@ import { getRideDetail } from '../services/rides/rideQueries';
 import { uploadRide } from '../services/rides/uploadRide';
 import { getScore } from '../services/tiles/scores';
 import { parseIdParameter, parseTimeZone } from './helpers/parameters';
-import { parseRideUpload, readRideJson } from './helpers/rideUploadBody';
+
+// express.json would parse up to 64 MB on the event loop.
+const readRideBytes = express.raw({
+  type: 'application/json',
+  limit: MAX_RIDE_JSON_BYTES,
+});
 
 export function createRidesRouter(context: AppContext): Router {
   const { database } = context;
   const router = Router();
 
-  router.post('/', readRideJson, async (request, response) => {
+  router.post('/', readRideBytes, async (request, response) => {
     const user = getSessionUser(response);
     const timeZone = parseTimeZone(request);
-    const upload = parseRideUpload(request.body);
-    const { ride, isCreated } = await uploadRide(database, user.id, upload);
+    const body: Buffer = request.body ?? Buffer.alloc(0);
+    const { ride, isCreated } = await uploadRide(context, user, body);
     const score = await getScore(context, user.id, timeZone);
     response.status(isCreated ? 201 : 200).json({ ride, score });
   });

@@ -28,9 +28,13 @@ export interface TrackSummary {
   tileVisits: TileVisit[];
 }
 
+/** Receives the number of tiles so far, and may throw to enforce a limit. */
+export type NewTileListener = (tileCount: number) => void;
+
 /** `segments` must have passed filterTrack. */
 export function accumulateTrack(
-  segments: readonly TrackSegment[]
+  segments: readonly TrackSegment[],
+  onNewTile?: NewTileListener
 ): AccumulatedTrack {
   let totals = EMPTY_TRACK_TOTALS;
   const firstVisits = new Map<TileId, TileVisit>();
@@ -41,6 +45,7 @@ export function accumulateTrack(
       for (const visit of step.tileVisits) {
         if (!firstVisits.has(visit.tileId)) {
           firstVisits.set(visit.tileId, visit);
+          onNewTile?.(firstVisits.size);
         }
       }
     }
@@ -54,9 +59,10 @@ export function accumulateTrack(
  * passed filterTrack.
  */
 export function summarizeTrack(
-  segments: readonly TrackSegment[]
+  segments: readonly TrackSegment[],
+  onNewTile?: NewTileListener
 ): TrackSummary | null {
-  const { totals, tileVisits } = accumulateTrack(segments);
+  const { totals, tileVisits } = accumulateTrack(segments, onNewTile);
   if (!totals.firstPoint || !totals.lastPoint || isRideTooShort(totals)) {
     return null;
   }

@@ -197,7 +197,11 @@ function writeTimerEvent(
   ]);
 }
 
-function writeFitSegment(encoder: FitEncoder, segment: TrackSegment): void {
+function writeFitSegment(
+  encoder: FitEncoder,
+  segment: TrackSegment,
+  buildSensorFields: FitOptions['buildSensorFields']
+): void {
   writeTimerEvent(encoder, FIT_TIMER.start, segment[0].timeMs);
   for (const { timeMs, lat, lon, hr = FIT_INVALID_BYTE } of segment) {
     encoder.writeMessage(FIT_RECORD.message, [
@@ -210,6 +214,7 @@ function writeFitSegment(encoder: FitEncoder, segment: TrackSegment): void {
         baseType: FitBaseType.Uint8,
         value: hr,
       },
+      ...(buildSensorFields?.(timeMs) ?? []),
     ]);
   }
   writeTimerEvent(
@@ -227,6 +232,8 @@ interface FitOptions {
   sport?: string;
   /** A name of the FIT profile, such as `virtual_activity`; one session each. */
   subSport?: string | string[];
+  /** Returns further fields of the record at `timeMs`. */
+  buildSensorFields?: (timeMs: number) => FitEncoderField[];
 }
 
 /** Stops the timer after each segment. */
@@ -236,6 +243,7 @@ export function buildFit({
   manufacturer = 'garmin',
   sport = 'cycling',
   subSport = 'generic',
+  buildSensorFields,
 }: FitOptions = {}): Buffer<ArrayBuffer> {
   const encoder = new FitEncoder();
   encoder.writeMessage(FIT_FILE_ID.message, [
@@ -248,7 +256,7 @@ export function buildFit({
     },
   ]);
   for (const segment of segments) {
-    writeFitSegment(encoder, segment);
+    writeFitSegment(encoder, segment, buildSensorFields);
   }
   for (const subSportName of [subSport].flat()) {
     encoder.writeMessage(FIT_SESSION.message, [

@@ -3,6 +3,7 @@
 import { gzipSync } from 'node:zlib';
 import { MAX_RIDE_JSON_BYTES, MAX_RIDE_POINT_COUNT } from '@quadrello/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { openRequest } from '../../__tests__/support/openRequest';
 import { expectError } from '../../__tests__/support/responses';
 import { setUpTestServer } from '../../__tests__/support/testServer';
 import { createTestUser } from '../../__tests__/support/testUser';
@@ -84,6 +85,14 @@ describe('a new ride', () => {
     });
   });
 
+  it('claims all its tiles when it is long enough for a parser thread', async () => {
+    const tiles = buildTileRow(HOME_X, HOME_Y, 200);
+
+    await uploadRide(user, { tiles });
+
+    expect(await listUserTiles(user)).toEqual(tiles);
+  });
+
   it('claims nothing with an inaccurate point', async () => {
     const [points] = buildTrack();
     points[5] = { ...points[5], lat: points[5].lat + 0.012, accuracyM: 51 };
@@ -161,6 +170,18 @@ describe('heart rate', () => {
 
     expect(await getStoredHeartRates(ride.id)).toEqual(new Set([140]));
   });
+
+  it('is not stored when the rider turns it off during the upload', async () => {
+    await user.api.patch('/account').send({ hrUploadAllowed: true });
+    const request = await openRequest(server, user, 'POST', '/rides');
+    await user.api.patch('/account').send({ hrUploadAllowed: false });
+
+    const { body } = await request.sendBody(buildRideUpload({ hr: 140 }));
+
+    expect(await getStoredHeartRates(body.ride.id)).toEqual(
+      new Set([undefined])
+    );
+  });
 });
 
 describe('bad input', () => {
@@ -231,7 +252,7 @@ describe('bad input', () => {
     expectError(await postRide('{},'.repeat(3_000_000)), 413, 'too_large');
   });
 
-  it('returns 400 for a charset in which JSON values cannot be counted', async () => {
+  it('returns 400 for a body that is not UTF-8', async () => {
     const response = await user.api
       .post('/rides')
       .set('Content-Type', 'application/json; charset=utf-7')

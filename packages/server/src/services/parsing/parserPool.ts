@@ -1,4 +1,4 @@
-// Runs the file parsers on worker threads. Ordinary files use every core; large
+// Runs the parsers on worker threads. Ordinary inputs use every core; large
 // ones share a single thread, which bounds the memory of the process.
 
 import { availableParallelism } from 'node:os';
@@ -13,10 +13,16 @@ import { Piscina } from 'piscina';
 import type * as parserWorker from '../../parserWorker';
 import type { SizeLimits } from './fileContent';
 import type { ActivityResult, ActivityTask } from './parseActivity';
+import {
+  parseRideUpload,
+  type RideUploadOutcome,
+  type RideUploadTask,
+} from './parseRideUpload';
 import type { RouteResult } from './parseRoute';
 
 export interface ParserPool {
   parseActivity(task: ActivityTask): Promise<ActivityResult>;
+  parseRideUpload(task: RideUploadTask): Promise<RideUploadOutcome>;
   parseRoute(bytes: Uint8Array): Promise<RouteResult>;
   close(): Promise<void>;
 }
@@ -45,6 +51,10 @@ const LARGE_FILE_OPTIONS: ThreadPoolOptions = {
     xmlBytes: MAX_DECOMPRESSED_XML_BYTES,
   },
 };
+
+// A few milliseconds of work, far less than starting a thread or waiting for one.
+const MAX_INLINE_RIDE_BYTES = 2 ** 16;
+const MAX_ORDINARY_RIDE_BYTES = 6 * BYTES_PER_MB;
 
 // Node's default would add 48 MB to every thread.
 const YOUNG_GENERATION_MB = 24;
@@ -104,6 +114,14 @@ function createThreadPool(
         reason: 'too_large',
         contentByteCount: limits.xmlBytes,
       }),
+    parseRideUpload: task =>
+      runTask<RideUploadOutcome>('parseRideUpload', task, {
+        error: {
+          status: 413,
+          code: 'too_large',
+          message: `parsing the body needs more than ${heapLimitMb} MB`,
+        },
+      }),
     parseRoute: bytes =>
       runTask<RouteResult>('parseRoute', { bytes }, { error: 'too_large' }),
     close: () => threads.destroy(),
@@ -123,6 +141,13 @@ export function createParserPool(workerUrl: URL, logger: Logger): ParserPool {
       const result = await ordinaryFilePool.parseActivity(task);
       const isLarge = 'reason' in result && result.reason === 'too_large';
       return isLarge ? largeFilePool.parseActivity(task) : result;
+    },
+    async parseRideUpload(task) {
+      if (task.bytes.length <= MAX_INLINE_RIDE_BYTES) {
+        return parseRideUpload(task);
+      }
+      const isLarge = task.bytes.length > MAX_ORDINARY_RIDE_BYTES;
+      return (isLarge ? largeFilePool : ordinaryFilePool).parseRideUpload(task);
     },
     async parseRoute(bytes) {
       const result = await ordinaryFilePool.parseRoute(bytes);

@@ -1,24 +1,19 @@
 // Stores the recording that a phone or watch uploads. It is idempotent by id.
 
 import {
-  decodeApiSegments,
   MIN_RIDE_DISTANCE_M,
   MIN_RIDE_DURATION_S,
   type Ride,
-  type RideUpload,
 } from '@quadrello/shared';
 import { and, eq } from 'drizzle-orm';
-import {
-  runTransaction,
-  type Database,
-  type Transaction,
-} from '../../db/client';
+import type { AppContext } from '../../context';
+import { runTransaction, type Transaction } from '../../db/client';
 import { isUniqueViolation } from '../../db/errors';
 import { recordings, tombstones } from '../../db/schema/rides';
 import type { UserRow } from '../../db/schema/users';
 import { ApiError } from '../../errors';
 import { lockUser } from '../account/users';
-import { prepareRecording } from './prepareRecording';
+import type { ParsedRideUpload } from '../parsing/parseRideUpload';
 import { getRide } from './rideQueries';
 import { storeRecordings } from './storeRecordings';
 
@@ -61,11 +56,9 @@ async function isAlreadyStored(
 
 async function storeUpload(
   transaction: Transaction,
-  user: UserRow,
-  upload: RideUpload
+  userId: string,
+  { id, recording }: ParsedRideUpload
 ): Promise<void> {
-  const segments = decodeApiSegments(upload.segments);
-  const recording = prepareRecording({ ...upload, segments }, user);
   if (!recording) {
     throw new ApiError(
       422,
@@ -73,23 +66,42 @@ async function storeUpload(
       `segments must cover at least ${MIN_RIDE_DISTANCE_M} m and ${MIN_RIDE_DURATION_S} s`
     );
   }
-  const { outcomes } = await storeRecordings(transaction, user.id, [recording]);
+  const { outcomes } = await storeRecordings(transaction, userId, [recording]);
   if (outcomes[0] === 'deleted') {
-    throw createDeletedError(upload.id);
+    throw createDeletedError(id);
   }
 }
 
+async function parseUpload(
+  { parserPool }: AppContext,
+  { hrUploadAllowed }: UserRow,
+  bytes: Uint8Array
+): Promise<ParsedRideUpload> {
+  const outcome = await parserPool.parseRideUpload({ bytes, hrUploadAllowed });
+  if ('error' in outcome) {
+    const { status, code, message } = outcome.error;
+    throw new ApiError(status, code, message);
+  }
+  return outcome;
+}
+
+/** Parses `body` before the transaction, so that it holds no connection meanwhile. */
 export async function uploadRide(
-  database: Database,
-  userId: string,
-  upload: RideUpload
+  context: AppContext,
+  sessionUser: UserRow,
+  body: Uint8Array
 ): Promise<UploadResult> {
+  const userId = sessionUser.id;
+  let upload = await parseUpload(context, sessionUser, body);
   try {
-    return await runTransaction(database, async transaction => {
+    return await runTransaction(context.database, async transaction => {
       const user = await lockUser(transaction, userId);
+      if (user.hrUploadAllowed !== sessionUser.hrUploadAllowed) {
+        upload = await parseUpload(context, user, body);
+      }
       const isStored = await isAlreadyStored(transaction, userId, upload.id);
       if (!isStored) {
-        await storeUpload(transaction, user, upload);
+        await storeUpload(transaction, userId, upload);
       }
       const ride = await getRide(transaction, userId, upload.id);
       return { ride, isCreated: !isStored };
