@@ -5,5 +5,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { parseActivity, parseRoute } =
+export const { parseActivity, parseRideUpload, parseRoute } =
   await import('../packages/server/src/parserWorker.ts');
