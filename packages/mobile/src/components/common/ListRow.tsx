@@ -20,6 +20,7 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   subtitle?: string;
   value?: string;
   valueColor?: ColorName;
@@ -36,6 +37,7 @@ export default function ListRow({
   title,
   titleVariant = 'bodyStrong',
   titleColor,
+  maxTitleLines,
   subtitle,
   value,
   valueColor = 'textSecondary',
@@ -51,7 +53,11 @@ export default function ListRow({
       {leading}
       <WrappingRow style={styles.content}>
         <View style={styles.texts}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={maxTitleLines}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (

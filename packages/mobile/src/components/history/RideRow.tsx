@@ -61,6 +61,7 @@ export default function RideRow({ ride }: RideRowProps): ReactNode {
         )
       }
       title={title}
+      maxTitleLines={2}
       subtitle={details.join(' · ')}
       trailing={
         <Badge

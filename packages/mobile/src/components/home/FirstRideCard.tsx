@@ -23,6 +23,7 @@ export default function FirstRideCard({ ride }: FirstRideCardProps): ReactNode {
       <ListRow
         leading={<RideThumbnail polyline={ride.polyline} />}
         title={getRideTitle(t, formats, ride)}
+        maxTitleLines={2}
         subtitle={`${t('tile.firstRide')} · ${formats.formatDistance(ride.distanceM).text}`}
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
       />

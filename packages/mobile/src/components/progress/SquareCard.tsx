@@ -33,7 +33,7 @@ export default function SquareCard({
       drawing={
         nextSquare &&
         square.size <= MAX_SIZE_WITH_DRAWING && (
-          <BlockDrawing block={nextSquare} size={76} />
+          <BlockDrawing block={nextSquare} size={60} />
         )
       }
       footer={
@@ -53,7 +53,9 @@ export default function SquareCard({
       }
     >
       <AppText variant="secondary">{t('progress.yourSquare')}</AppText>
-      <AppText variant="display">{formatSquare(square.size)}</AppText>
+      <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        {formatSquare(square.size)}
+      </AppText>
     </HeadlineCard>
   );
 }

@@ -10,6 +10,7 @@ import { useAppSelector, useFormats } from '../../hooks/useAppStore';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import RenameRideDialog from './RenameRideDialog';
+import SheetTitle from './SheetTitle';
 
 interface RideHeadingProps {
   ride: Pick<Ride, 'id' | 'title' | 'startedAt' | 'endedAt'>;
@@ -30,9 +31,7 @@ export default function RideHeading({ ride }: RideHeadingProps): ReactNode {
         <AppText variant="secondary" color="textSecondary">
           {`${day}, ${formats.formatTime(ride.startedAt)} – ${formats.formatTime(ride.endedAt)}`}
         </AppText>
-        <AppText role="heading" variant="figure">
-          {getRideTitle(t, formats, ride)}
-        </AppText>
+        <SheetTitle title={getRideTitle(t, formats, ride)} />
       </View>
       <IconButton
         icon={Pencil}

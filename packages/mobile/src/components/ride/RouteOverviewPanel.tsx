@@ -16,6 +16,7 @@ import { selectHasLoadedTiles } from '../../store/selectors/tiles';
 import AppText from '../common/AppText';
 import Figure from '../common/Figure';
 import WrappingRow from '../common/WrappingRow';
+import SheetTitle from './SheetTitle';
 
 interface RouteOverviewPanelProps {
   route: FollowedRoute;
@@ -33,9 +34,7 @@ export default function RouteOverviewPanel({
   return (
     <>
       <View>
-        <AppText role="heading" variant="figure">
-          {route.name}
-        </AppText>
+        <SheetTitle title={route.name} />
         {gainText !== undefined && (
           <AppText variant="secondaryStrong" color="accent">
             {gainText}

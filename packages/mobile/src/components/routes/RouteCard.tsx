@@ -59,7 +59,9 @@ export default function RouteCard({
           />
           <WrappingRow style={styles.caption}>
             <View style={styles.texts}>
-              <AppText variant="bodyStrong">{route.name}</AppText>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {route.name}
+              </AppText>
               <AppText variant="secondary" color="textSecondary">
                 {`${formatDistance(route.lengthM).text} · ${sourceName}`}
               </AppText>

@@ -43,7 +43,9 @@ export default function GoalScreen({
   return (
     <Page title={t('settings.goal')}>
       <HeadlineCard>
-        <AppText variant="display">{formatSquare(shownGoal)}</AppText>
+        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatSquare(shownGoal)}
+        </AppText>
         <AppText variant="secondary">
           {t('goal.tileCount', { count: shownGoal ** 2 })}
         </AppText>
