@@ -40,3 +40,13 @@ test('shares the missing tiles as a file', async ({ page, app }) => {
   );
   expect(JSON.parse(await sharedText.jsonValue()).features).toHaveLength(5);
 });
+
+test('offers no export of missing tiles for a reached goal', async ({
+  page,
+  app,
+}) => {
+  await app.tapButtons(/5 tiles to a 3×3/, 'Export tiles');
+  await expect(page.getByRole('radio', { name: 'Missing for' })).toHaveText([
+    /next square/,
+  ]);
+});

@@ -15,7 +15,13 @@ import ErrorCallout from '../../components/common/ErrorCallout';
 import Page from '../../components/common/Page';
 import RadioCard from '../../components/common/RadioCard';
 import SectionHeading from '../../components/common/SectionHeading';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import {
+  selectClaimedTiles,
+  selectGoalBlock,
+  selectNextSquare,
+} from '../../store/selectors/tiles';
 import { shareTileExport } from '../../store/thunks/tiles';
 
 const TILE_SETS: ExportTileSet[] = ['nextSquare', 'goal', 'claimed'];
@@ -31,13 +37,20 @@ export default function TileExportScreen(): ReactNode {
   const { runThunk, isPending, errorCode } = useAsyncAction();
   const [tileSet, setTileSet] = useState<ExportTileSet>('nextSquare');
   const [format, setFormat] = useState<TileExportFormat>('gpx');
+  const tileCounts: Record<ExportTileSet, number> = {
+    nextSquare: useAppSelector(selectNextSquare)?.missingTileIds.length ?? 0,
+    goal: useAppSelector(selectGoalBlock)?.missingTileIds.length ?? 0,
+    claimed: useAppSelector(selectClaimedTiles).size,
+  };
+  const nonEmptySets = TILE_SETS.filter(value => tileCounts[value] > 0);
   return (
     <Page title={t('export.title')}>
       <AppText color="textSecondary">{t('export.body')}</AppText>
       <RadioCard
-        options={TILE_SETS.map(value => ({
+        options={nonEmptySets.map(value => ({
           value,
           label: t(`export.tileSets.${value}`),
+          description: t('tiles.count', { count: tileCounts[value] }),
         }))}
         selectedValue={tileSet}
         onSelect={setTileSet}
