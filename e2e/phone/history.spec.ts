@@ -1,3 +1,4 @@
+import { MAX_TITLE_LENGTH } from '@quadrello/shared';
 import { getTileCenter } from '../../dev/tracks/tileTrack';
 import { expect, test } from './support/fixtures';
 import {
@@ -63,4 +64,33 @@ test('filters the list by source', async ({ phone, app, rider }) => {
   await app.tapButtons('History');
   await app.chooseOption('Watch');
   await expect(app.getText('No rides from this source')).toBeVisible();
+});
+
+test('opens a ride offline that only the filtered list has loaded', async ({
+  page,
+  phone,
+  app,
+  rider,
+}) => {
+  await phone.openSignedIn(rider);
+  await app.tapButtons('History');
+  await app.getText('No rides yet').waitFor();
+  await rider.api.uploadRide(buildRowRide(2), { title: 'Commute' });
+  await app.chooseOption('Phone');
+  await app.getButton(/^Commute/).waitFor();
+  await phone.updateSettings({ isOnline: false });
+  await app.tapButtons(/^Commute/);
+  await expect(page.getByRole('heading', { name: 'Commute' })).toBeVisible();
+});
+
+test('keeps Delete in view below the longest title', async ({
+  phone,
+  app,
+  rider,
+}) => {
+  const title = 'W'.repeat(MAX_TITLE_LENGTH);
+  await rider.api.uploadRide(buildRowRide(2), { title });
+  await phone.openSignedIn(rider);
+  await app.tapButtons('History', new RegExp(`^${title}`));
+  await expect(app.getButton('Delete ride')).toBeInViewport({ ratio: 1 });
 });

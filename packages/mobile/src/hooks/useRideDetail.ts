@@ -19,8 +19,10 @@ export function useRideDetail(rideId: string): RideDetailResult {
   const unsentDetail = useAppSelector(state =>
     selectMappedUnsentRides(state).find(({ ride }) => ride.id === rideId)
   );
-  const listedRide = useAppSelector(state =>
-    state.history.data?.rides.find(ride => ride.id === rideId)
+  const listedRide = useAppSelector(
+    ({ history, filteredHistory }) =>
+      history.data?.rides.find(ride => ride.id === rideId) ??
+      filteredHistory.data?.rides.find(ride => ride.id === rideId)
   );
   const listedDetail = useMemo(
     () =>
