@@ -22,7 +22,7 @@ export interface StoredRide {
   tileVisits: TileVisit[];
 }
 
-export interface TileClaim extends TileVisit {
+interface TileClaim extends TileVisit {
   ride: Ride;
 }
 

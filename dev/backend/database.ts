@@ -8,7 +8,7 @@ import {
 } from '@quadrello/shared';
 import { Account } from './account';
 
-export interface Identity {
+interface Identity {
   email: string;
   /** A BCP 47 tag; it sets the language of a new account. */
   locale?: string;

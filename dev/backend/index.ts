@@ -8,7 +8,7 @@ import { Database } from './database';
 import { createErrorResponse } from './responses';
 import { getRoute, handleRequest } from './router';
 
-export interface RequestFilter {
+interface RequestFilter {
   /** Such as `POST /rides` or `DELETE /rides/:id`; defaults to every route. */
   route?: string;
   /** The number of requests to affect; defaults to all. */

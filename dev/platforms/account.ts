@@ -6,14 +6,14 @@ import type { StandInActivity, StandInRoute } from './content';
 export type StoredActivity = StandInActivity & { id: string };
 export type StoredRoute = StandInRoute & { id: string; updatedAt: Date };
 
-export interface Grant {
+interface Grant {
   accessToken: string;
   refreshToken: string;
   expiresAtMs: number;
   scopes: string[];
 }
 
-export interface FixedResponse {
+interface FixedResponse {
   status: number;
   headers?: Record<string, string>;
   body?: string;

@@ -8,7 +8,7 @@ export const CLIENT_ID = 'stand-in-client';
 export const CLIENT_SECRET = 'stand-in-secret';
 export const DEFAULT_ACCOUNT_NAME = 'demo';
 
-export interface Consent {
+interface Consent {
   account: Account;
   scopes: string[];
   redirectUri: string;

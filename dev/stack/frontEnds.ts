@@ -17,7 +17,7 @@ const PREVIEW_CONFIG: InlineConfig = {
   logLevel: 'warn',
 };
 
-export interface PreviewServer {
+interface PreviewServer {
   handler: RequestHandler;
   stop(): Promise<void>;
 }

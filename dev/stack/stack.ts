@@ -16,7 +16,7 @@ import { startInbox } from './inbox';
 import { listenOnLoopback, LOOPBACK_HOST } from './loopback';
 import { createServerProxy } from './serverProxy';
 
-export interface StackOptions {
+interface StackOptions {
   databaseUrl: string;
   /** Receives the builds and the uploaded files. */
   outputDirectory: string;

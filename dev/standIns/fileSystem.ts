@@ -2,7 +2,7 @@
 
 import type { FileSystem } from '@quadrello/mobile/src/services/device';
 
-export type FileOperation = keyof FileSystem;
+type FileOperation = keyof FileSystem;
 
 export class FakeFileSystem implements FileSystem {
   /** An operation for which this returns true rejects and changes nothing. */

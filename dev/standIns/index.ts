@@ -29,7 +29,7 @@ import {
 } from './system';
 import { FakeWatchConnection } from './watchConnection';
 
-export interface StandInOptions {
+interface StandInOptions {
   /** Answers the app's requests while the device is online. */
   fetch: DeviceServices['fetch'];
   serverUrl?: string;

@@ -9,13 +9,23 @@ test('acceptance 11: deleting the account signs out everywhere and leaves it emp
   await rider.api.uploadRide(buildRowRide(2));
   await phone.openSignedIn(rider);
   await app.tapButtons('Settings', 'Delete account');
-  await expect(app.getButton('Delete my account')).toBeDisabled();
   await app.typeText('DELETE');
   await app.tapButtons('Delete my account');
   await expect(app.getText('have been deleted')).toBeVisible();
   expect((await rider.api.request('GET', '/account')).status).toBe(401);
   await phone.openSignedIn(rider);
   await expect(app.getFigure('Tiles: 0')).toBeVisible();
+});
+
+test('refuses deletion until DELETE is typed', async ({
+  phone,
+  app,
+  rider,
+}) => {
+  await phone.openSignedIn(rider);
+  await app.tapButtons('Settings', 'Delete account');
+  await app.typeText('DELET');
+  await expect(app.getButton('Delete my account')).toBeDisabled();
 });
 
 test('warns of an unsent ride before signing out', async ({

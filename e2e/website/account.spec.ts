@@ -104,7 +104,7 @@ test.describe('with rides', () => {
     ).toBeDisabled();
   });
 
-  test('acceptance check 11: deletion signs out every device and leaves no rides', async ({
+  test('acceptance 11: deletion signs out every device and leaves no rides', async ({
     page,
     rider,
     stackUrls,

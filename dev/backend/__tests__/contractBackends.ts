@@ -5,7 +5,7 @@ import { setUpTestServer } from '@quadrello/server/src/__tests__/support/testSer
 import { FakeBackend } from '..';
 import { ApiClient } from '../../stack/apiClient';
 
-export interface ContractBackend {
+interface ContractBackend {
   name: string;
   createClient(sessionToken?: string): ApiClient;
   getLinkToken(email: string): string | undefined;

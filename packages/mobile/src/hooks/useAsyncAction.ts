@@ -5,7 +5,7 @@ import { getErrorCode, type ErrorCode } from '../services/api/apiError';
 import type { AsyncAppThunk } from '../store/types';
 import { useAppDispatch } from './useAppStore';
 
-export interface AsyncAction {
+interface AsyncAction {
   isPending: boolean;
   errorCode: ErrorCode | null;
   /** Never rejects: a failure sets `errorCode` and skips `onSuccess`. */

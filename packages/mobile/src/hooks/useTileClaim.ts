@@ -13,7 +13,7 @@ import {
 import { getQueryErrorCode, useGetTileQuery } from '../store/serverQueries';
 import { useAppSelector } from './useAppStore';
 
-export type TileClaim =
+type TileClaim =
   | { status: 'unclaimed' | 'currentRide' }
   | { status: 'loading'; errorCode: ErrorCode | null; reloadClaim(): void }
   | { status: 'claimed'; claimedAtMs: number; ride: Ride };

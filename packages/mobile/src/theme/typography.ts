@@ -1,7 +1,7 @@
 // Text styles. Body text follows the system text size up to 200%; large figures
 // are already legible and grow less, so that they keep fitting on one line.
 
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

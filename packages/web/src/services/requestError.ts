@@ -2,7 +2,7 @@
 
 import { errorResponseSchema, type ApiErrorCode } from '@quadrello/shared';
 
-export type RequestErrorCode = ApiErrorCode | 'network' | 'idle_timeout';
+type RequestErrorCode = ApiErrorCode | 'network' | 'idle_timeout';
 
 export class RequestError extends Error {
   constructor(
