@@ -50,5 +50,10 @@ export default function ProgressFigures({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.m },
-  box: { flexGrow: 1, minWidth: '30%', padding: SPACING.l },
+  box: {
+    flexGrow: 1,
+    minWidth: '30%',
+    paddingVertical: SPACING.l,
+    paddingHorizontal: SPACING.m,
+  },
 });
