@@ -84,7 +84,13 @@ export class TileSet implements Iterable<TileId> {
   }
 
   difference(tileIds: Iterable<TileId>): TileSet {
-    const removedIds = new Set(tileIds);
-    return new TileSet(this.sortedIds.filter(id => !removedIds.has(id)));
+    const removedIndices = TileSet.from(tileIds)
+      .sortedIds.filter(id => this.has(id))
+      .map(id => this.findLowerBound(id));
+    const keptIds = this.sortedIds.slice();
+    removedIndices.forEach((index, offset) => {
+      keptIds.copyWithin(index - offset, index + 1, removedIndices[offset + 1]);
+    });
+    return new TileSet(keptIds.subarray(0, this.size - removedIndices.length));
   }
 }

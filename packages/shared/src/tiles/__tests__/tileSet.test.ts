@@ -29,7 +29,13 @@ it('keeps its identity in a union that adds nothing', () => {
 });
 
 it('removes the given ids in a difference', () => {
-  expect([...TileSet.from([1, 2, 3]).difference([2, 9])]).toEqual([1, 3]);
+  fc.assert(
+    fc.property(idsArbitrary, idsArbitrary, (ids, removedIds) => {
+      expect([...TileSet.from(ids).difference(removedIds)]).toEqual(
+        sortUnique(ids).filter(id => !removedIds.includes(id))
+      );
+    })
+  );
 });
 
 it.each([
