@@ -2,7 +2,7 @@
 // dragged down. With large text its children scroll above a fixed footer.
 
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ const MAX_HEIGHT_RATIO = 0.58;
 // The library appends the content's height as the second snap point.
 const COLLAPSED_HEIGHT = 104;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
+const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 
 interface MapSheetProps {
@@ -30,7 +31,6 @@ export default function MapSheet({
 }: MapSheetProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.m);
   const maxHeight = Math.floor(useWindowDimensions().height * MAX_HEIGHT_RATIO);
-  const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -44,14 +44,11 @@ export default function MapSheet({
 
   function handleContentResize(height: number): void {
     setContentHeight(Math.ceil(height));
-    if (isCollapsed) {
-      sheetRef.current?.expand();
-    }
+    setIsCollapsed(false);
   }
 
   return (
     <BottomSheet
-      ref={sheetRef}
       // The defaults merge all controls into one element with English labels.
       accessible={false}
       accessibilityLabel={null}
@@ -60,8 +57,8 @@ export default function MapSheet({
       backgroundComponent={MapSheetBackground}
       animateOnMount={false}
       snapPoints={SNAP_POINTS}
-      index={EXPANDED_INDEX}
-      onChange={index => setIsCollapsed(index < EXPANDED_INDEX)}
+      index={isCollapsed ? COLLAPSED_INDEX : EXPANDED_INDEX}
+      onChange={index => setIsCollapsed(index === COLLAPSED_INDEX)}
     >
       <BottomSheetView>
         <View
