@@ -72,17 +72,19 @@ function getRowRuns(
     rowStartId + area.right
   );
   const runs: TileRectangle[] = [];
-  let startIndex = 0;
-  for (let index = 0; index < tileIds.length; index++) {
-    if (tileIds[index + 1] !== tileIds[index] + 1) {
-      runs.push({
-        left: tileIds[startIndex] - rowStartId,
-        top: y,
-        right: tileIds[index] + 1 - rowStartId,
-        bottom: y + 1,
-      });
-      startIndex = index + 1;
+  let index = 0;
+  while (index < tileIds.length) {
+    const startId = tileIds[index];
+    let endId = startId + 1;
+    while (tileIds[++index] === endId) {
+      endId++;
     }
+    runs.push({
+      left: startId - rowStartId,
+      top: y,
+      right: endId - rowStartId,
+      bottom: y + 1,
+    });
   }
   return runs;
 }
