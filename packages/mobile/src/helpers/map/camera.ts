@@ -41,15 +41,19 @@ export function getTileSize(zoom: number): number {
 
 /** `positions` must not be empty. */
 export function getPositionBounds(positions: readonly Position[]): GeoBounds {
-  return unwrapLongitudes(positions).reduce(
-    (bounds, { lat, lon }) => ({
-      west: Math.min(bounds.west, lon),
-      south: Math.min(bounds.south, lat),
-      east: Math.max(bounds.east, lon),
-      north: Math.max(bounds.north, lat),
-    }),
-    { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity }
-  );
+  const bounds = {
+    west: Infinity,
+    south: Infinity,
+    east: -Infinity,
+    north: -Infinity,
+  };
+  for (const { lat, lon } of unwrapLongitudes(positions)) {
+    bounds.west = Math.min(bounds.west, lon);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.east = Math.max(bounds.east, lon);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
 }
 
 /** Returns null when there is nothing to show. */

@@ -1,7 +1,6 @@
 // The current ride and the guidance that follows from the rider's position.
 
 import {
-  findLargestSquare,
   findNearestUnclaimedTile,
   findNextTurn,
   type RouteTurn,
@@ -10,7 +9,11 @@ import type { ActiveRide } from '../../helpers/activeRide';
 import type { FollowedRoute } from '../../helpers/followedRoute';
 import type { RootState } from '../types';
 import { createAppSelector } from './createAppSelector';
-import { selectClaimedTiles, selectHasLoadedTiles } from './tiles';
+import {
+  findMemoizedSquare,
+  selectClaimedTiles,
+  selectHasLoadedTiles,
+} from './tiles';
 
 export function selectRide(state: RootState): ActiveRide | null {
   return state.recording.ride;
@@ -64,5 +67,5 @@ export function selectUnclaimedCountAhead(state: RootState): number {
 
 export const selectSquareAfterRoute = createAppSelector(
   [selectClaimedTiles, selectUnclaimedRouteTileIds],
-  (tiles, routeTileIds) => findLargestSquare(tiles.union(routeTileIds))
+  (tiles, routeTileIds) => findMemoizedSquare(tiles.union(routeTileIds))
 );

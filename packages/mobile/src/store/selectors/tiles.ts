@@ -80,11 +80,11 @@ export const selectClaimedTiles = createAppSelector(
   { memoizeOptions: { resultEqualityCheck: TileSet.areEqual } }
 );
 
-/** Lets a tile alert and the state that follows it share one computation. */
-export const findMemoizedSquare = lruMemoize(
-  findLargestSquare,
-  TileSet.areEqual
-);
+/** Shares one computation among an alert and the selectors, for equal tiles. */
+export const findMemoizedSquare = lruMemoize(findLargestSquare, {
+  equalityCheck: TileSet.areEqual,
+  maxSize: 2,
+});
 
 export const selectSquare = createAppSelector(
   [selectClaimedTiles],
@@ -93,7 +93,7 @@ export const selectSquare = createAppSelector(
 
 const selectSquareBeforeRide = createAppSelector(
   [selectSavedTiles],
-  findLargestSquare
+  findMemoizedSquare
 );
 
 /** Returns `square` when it is larger. A single tile does not count as a square. */
