@@ -1,6 +1,7 @@
 // The title and the status sentence of an import job.
 
 import {
+  isSingleFileImport,
   PLATFORM_NAMES,
   type ImportErrorCode,
   type ImportJob,
@@ -31,10 +32,11 @@ export function useImportJobText(): ImportJobText {
       tilesAdded > 0 && t('tiles.newCount', { count: tilesAdded }),
       routesAdded > 0 && t('imports.routesAdded', { count: routesAdded }),
     ].filter(Boolean);
-    const isSingleFile = kind !== 'zip' && kind !== 'platform';
     return (
       results.join(' · ') ||
-      (isSingleFile ? getErrorText('duplicate') : t('imports.nothingNew'))
+      (isSingleFileImport({ kind })
+        ? getErrorText('duplicate')
+        : t('imports.nothingNew'))
     );
   }
 

@@ -80,3 +80,11 @@ export type ImportJobList = z.infer<typeof importJobListSchema>;
 export function isImportActive({ state }: Pick<ImportJob, 'state'>): boolean {
   return state === 'queued' || state === 'processing';
 }
+
+export function isSingleFileImport({ kind }: Pick<ImportJob, 'kind'>): boolean {
+  return kind !== 'zip' && kind !== 'platform';
+}
+
+export function countSkippedEntries({ skippedCounts }: ImportJob): number {
+  return Object.values(skippedCounts).reduce((sum, count) => sum + count, 0);
+}

@@ -1,6 +1,6 @@
 // Describes the progress and the totals of an import job.
 
-import type { ImportJob } from '@quadrello/shared';
+import { countSkippedEntries, type ImportJob } from '@quadrello/shared';
 import type { TFunction } from 'i18next';
 import type { Figure } from '../components/common/FigureList';
 
@@ -22,10 +22,7 @@ export function describeJobProgress(
 }
 
 export function getJobFigures(job: ImportJob, t: TFunction): Figure[] {
-  const skippedCount = Object.values(job.skippedCounts).reduce(
-    (sum, count) => sum + count,
-    0
-  );
+  const skippedCount = countSkippedEntries(job);
   return [
     { label: t('import.result.ridesAdded'), value: job.ridesAdded },
     { label: t('import.result.tilesAdded'), value: job.tilesAdded },

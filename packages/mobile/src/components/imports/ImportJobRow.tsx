@@ -1,6 +1,11 @@
 // One import job with its progress, result or reason.
 
-import { isImportActive, type ImportJob } from '@quadrello/shared';
+import {
+  countSkippedEntries,
+  isImportActive,
+  isSingleFileImport,
+  type ImportJob,
+} from '@quadrello/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -34,19 +39,12 @@ function renderStateIcon(job: ImportJob): ReactNode {
   );
 }
 
-/** A single file's status already is its reason. */
-function countSkippedEntries({ kind, skippedCounts }: ImportJob): number {
-  const isBatch = kind === 'zip' || kind === 'platform';
-  return isBatch
-    ? Object.values(skippedCounts).reduce((sum, count) => sum + count, 0)
-    : 0;
-}
-
 export default function ImportJobRow({ job }: ImportJobRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { getJobTitle, getJobStatus } = useImportJobText();
-  const skippedCount = countSkippedEntries(job);
+  // A single file's status already is its reason.
+  const skippedCount = isSingleFileImport(job) ? 0 : countSkippedEntries(job);
   const totalCount = job.totalCount ?? 0;
   return (
     <ListRow
