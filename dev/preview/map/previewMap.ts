@@ -113,7 +113,9 @@ export class PreviewMap {
   /** MapLibre applies only the differences from the current style. */
   private applyStyle(): void {
     const { colorScheme, hasBaseMap, isMapDrawn, layers } = this.props;
-    if (isMapDrawn) {
+    // The browser does not throttle a hidden canvas, so its frames would queue
+    // up in software rendering and delay the next visible map.
+    if (isMapDrawn && this.isVisible()) {
       this.map.setStyle(
         addAppLayers(buildBaseMapStyle(colorScheme, hasBaseMap), layers)
       );

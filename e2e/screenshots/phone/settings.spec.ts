@@ -2,6 +2,8 @@
 
 import { test } from './fixtures';
 
+test.use({ isMapDrawn: false });
+
 test('general settings', async ({ phone, app, rider, captureScreen }) => {
   await phone.openSignedIn(rider, { healthAccess: 'denied' });
   await app.tapButtons('Settings');
