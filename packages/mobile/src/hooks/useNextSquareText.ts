@@ -1,7 +1,7 @@
 // The sentence that counts the tiles to the next square.
 
 import { useTranslation } from 'react-i18next';
-import { formatSquare } from '../helpers/numberFormats';
+import { describeNextSquare } from '../helpers/rideTexts';
 import {
   selectHasLoadedTiles,
   selectNextSquare,
@@ -14,9 +14,6 @@ export function useNextSquareText(): string | undefined {
   const hasLoadedTiles = useAppSelector(selectHasLoadedTiles);
   const nextSquare = useAppSelector(selectNextSquare);
   return hasLoadedTiles && nextSquare
-    ? t('tiles.toNextSquare', {
-        count: nextSquare.missingTileIds.length,
-        square: formatSquare(nextSquare.size),
-      })
+    ? describeNextSquare(t, nextSquare)
     : undefined;
 }

@@ -1,7 +1,7 @@
 // The text of the ongoing notification: distance, and the next turn or square.
 
 import type { TFunction } from 'i18next';
-import { formatSquare } from '../helpers/numberFormats';
+import { describeNextSquare, describeTurn } from '../helpers/rideTexts';
 import type { NotificationContent } from '../services/device';
 import { selectNextTurn, selectRide } from './selectors/recording';
 import { selectFormats } from './selectors/settings';
@@ -21,7 +21,7 @@ function describeGuidance(state: RootState, t: TFunction): string {
   const distance = selectFormats(state).formatGuidanceDistance(
     turn.distanceM - progressM
   );
-  return `${distance.text} · ${turn.instruction ?? t(`guidance.turns.${turn.direction}`)}`;
+  return `${distance.text} · ${describeTurn(t, turn)}`;
 }
 
 function describeTiles(state: RootState, t: TFunction): string {
@@ -31,10 +31,7 @@ function describeTiles(state: RootState, t: TFunction): string {
   }
   return [
     t('tiles.newCount', { count: selectRideNewTileIds(state).length }),
-    t('tiles.toNextSquare', {
-      count: nextSquare.missingTileIds.length,
-      square: formatSquare(nextSquare.size),
-    }),
+    describeNextSquare(t, nextSquare),
   ].join(' · ');
 }
 

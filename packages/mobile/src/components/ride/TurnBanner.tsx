@@ -14,6 +14,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FollowedRoute } from '../../helpers/followedRoute';
+import { describeTurn } from '../../helpers/rideTexts';
 import { useAppSelector, useFormats } from '../../hooks/useAppStore';
 import { selectNextTurn } from '../../store/selectors/recording';
 import Banner from '../common/Banner';
@@ -44,7 +45,7 @@ export default function TurnBanner({
   const distanceM =
     (turn?.distanceM ?? getRouteLengthM(route.line)) - progressM;
   const instruction = turn
-    ? (turn.instruction ?? t(`guidance.turns.${turn.direction}`))
+    ? describeTurn(t, turn)
     : t('guidance.status.onRoute');
   return (
     <Banner

@@ -24,7 +24,7 @@ const KEEP_EQUAL_RESULT = {
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 };
 
-function getUnclaimedIds(
+export function getUnclaimedIds(
   visits: readonly TileVisit[],
   claimedTiles: TileSet
 ): TileId[] {

@@ -3,6 +3,7 @@
 import {
   clampNumber,
   MAX_RIDE_PAGE_SIZE,
+  type RidePage,
   type RideSource,
 } from '@quadrello/shared';
 import { fetchRidePage } from '../../services/api/rides';
@@ -14,14 +15,17 @@ import {
   type RideListState,
 } from '../slices/history';
 import type { AsyncAppThunk } from '../types';
-import { loadRemoteData } from './remoteData';
+import { loadRemoteData, type RequestActions } from './remoteData';
 
 const HISTORY_PAGE_SIZE = 50;
 
+function getListActions(source: RideSource | null): RequestActions<RidePage> {
+  return (source ? filteredHistorySlice : historySlice).actions;
+}
+
 /** Reloads as many rides as are loaded, so the scroll position stays valid. */
 function reloadRideList({ data, source }: RideListState): AsyncAppThunk {
-  const { actions } = source ? filteredHistorySlice : historySlice;
-  return loadRemoteData(actions, (http, state) =>
+  return loadRemoteData(getListActions(source), (http, state) =>
     fetchRidePage(http, {
       source: source ?? undefined,
       limit: clampNumber(
@@ -58,9 +62,8 @@ export function loadNextHistoryPage(): AsyncAppThunk {
     if (!cursor || requestId) {
       return;
     }
-    const { actions } = source ? filteredHistorySlice : historySlice;
     await dispatch(
-      loadRemoteData(actions, async (http, state) => {
+      loadRemoteData(getListActions(source), async (http, state) => {
         const page = await fetchRidePage(http, {
           source: source ?? undefined,
           cursor,

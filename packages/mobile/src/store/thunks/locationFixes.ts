@@ -5,6 +5,7 @@ import { acceptFix } from '../../helpers/fixFilter';
 import type { LocationFailure, LocationFix } from '../../services/device';
 import { selectIsRecording, selectRide } from '../selectors/recording';
 import {
+  getUnclaimedIds,
   selectClaimedTiles,
   selectHasLoadedTiles,
   selectRideTileIds,
@@ -38,10 +39,10 @@ export function handleFix(fix: LocationFix, subscribedAtMs: number): AppThunk {
       point,
       fix.speedMps
     );
-    const newTileIds = extendedRide.tileVisits
-      .slice(ride.tileVisits.length)
-      .map(visit => visit.tileId)
-      .filter(tileId => !selectClaimedTiles(state).has(tileId));
+    const newTileIds = getUnclaimedIds(
+      extendedRide.tileVisits.slice(ride.tileVisits.length),
+      selectClaimedTiles(state)
+    );
     // Without the account's tiles, any tile could be an old one.
     if (selectHasLoadedTiles(state)) {
       dispatch(alertNewTiles(newTileIds));

@@ -7,7 +7,7 @@ import type { RequestResult } from '../remoteData';
 import { selectIsSessionOpen } from '../selectors/settings';
 import type { AsyncAppThunk, RootState } from '../types';
 
-interface RequestActions<T> {
+export interface RequestActions<T> {
   requestStarted(requestId: string): UnknownAction;
   requestSettled(result: RequestResult<T>): UnknownAction;
 }
